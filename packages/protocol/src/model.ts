@@ -1,0 +1,36 @@
+import type { Track } from './track.ts';
+
+/** A vote travels as the value it sets, so sending it twice is harmless. 0 clears it. */
+export type Vote = 1 | 0 | -1;
+
+export interface Participant {
+  readonly deviceId: string;
+  readonly name: string;
+  readonly sharesLibrary: boolean;
+  readonly trackCount: number;
+  readonly connected: boolean;
+}
+
+export interface QueueItem {
+  readonly id: string;
+  readonly track: Track;
+  /** Null for SoundCloud. Names travel with the item, so a row outlives its people. */
+  readonly ownerName: string | null;
+  readonly addedBy: string;
+  readonly addedByName: string;
+  /** On the host's clock. */
+  readonly addedAt: number;
+  readonly votes: ReadonlyMap<string, 1 | -1>;
+  readonly score: number;
+  /** A played, skipped or removed item is no longer listed. */
+  readonly state: 'queued' | 'preparing' | 'playing';
+}
+
+/** What the Join list shows. */
+export interface SessionSummary {
+  readonly sessionId: string;
+  readonly hostName: string;
+  /** Songs in the host's library. */
+  readonly trackCount: number;
+  readonly participantCount: number;
+}

@@ -1,0 +1,16 @@
+import { LIMITS } from './limits.ts';
+
+// Controls and line separators steer terminals, and the bidi overrides reverse the text after them.
+const BREAKS = /[\p{Cc}\u2028\u2029]+/gu;
+const INVISIBLE = /[\p{Cs}\ufeff\u202a-\u202e\u2066-\u2069]/gu;
+
+/** Makes text safe to show and to send: one trimmed line of at most `maxLength` UTF-16 units. */
+export function cleanText(
+  text: string,
+  maxLength: number = LIMITS.tagLength,
+): string {
+  const line = text.replace(BREAKS, ' ').replace(INVISIBLE, '').trim();
+  if (line.length <= maxLength) return line;
+  // The cut may split a surrogate pair, which the second pass drops.
+  return line.slice(0, maxLength).replace(INVISIBLE, '').trimEnd();
+}

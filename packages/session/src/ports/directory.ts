@@ -1,0 +1,17 @@
+import type { Address, Cancel } from '@group-music/protocol';
+
+/** Only where a session is. Its name and counts change, so `askSummary` gets them from the host. */
+export interface SessionListing {
+  readonly sessionId: string;
+  readonly address: Address;
+}
+
+/** Publishes and finds sessions nearby. Discovery often fails, so nothing here throws. */
+export interface SessionDirectory {
+  /** Replaces this device's listing. */
+  publish(listing: SessionListing): void;
+  /** Calls back with the whole list, one entry per session, soon and at each change. */
+  browse(listener: (listings: readonly SessionListing[]) => void): Cancel;
+  /** Withdraws this device's listing. */
+  stop(): void;
+}

@@ -1,0 +1,37 @@
+import type { AudioFile, LibraryEntry } from '@group-music/protocol';
+
+/** The songs that this device shares. Hand in a new one whenever they change. */
+export interface SharedLibrary {
+  readonly entries: readonly LibraryEntry[];
+  /** Rejects when the song is gone or unreadable. */
+  open(assetId: string): Promise<AudioFile>;
+}
+
+/** Called once at a time; `append` and `finish` reject when the disk refuses. */
+export interface CacheFile {
+  append(bytes: Uint8Array): Promise<void>;
+  /** Closes the file and gives the address that a player opens. */
+  finish(): Promise<string>;
+  /** Deletes the file, finished or not. Never rejects. */
+  remove(): Promise<void>;
+}
+
+/** The host's folder for guests' songs. */
+export interface SessionCache {
+  freeBytes(): number;
+  /** Touches the disk only at the first `append`. The host chooses `fileName`. */
+  create(fileName: string): CacheFile;
+  /** Deletes every file, also those that a crash left. Never rejects. */
+  clear(): Promise<void>;
+}
+
+export interface Cover {
+  /** For this device's screen and lock screen. */
+  readonly uri: string;
+  /** For guests: a JPEG of at most `LIMITS.coverBytes`. */
+  readonly jpegBase64: string;
+  release(): void;
+}
+
+/** Scales down the cover embedded in a local audio file. Null when it has none; never rejects. */
+export type CoverReader = (audioUri: string) => Promise<Cover | null>;

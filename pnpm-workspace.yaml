@@ -1,0 +1,31 @@
+packages:
+  - apps/*
+  - packages/*
+  - bench
+  - e2e
+allowBuilds:
+  node: true
+  "@parcel/watcher": false
+  esbuild: false
+  unrs-resolver: false
+overrides:
+  # react-native-css fails on later releases.
+  lightningcss: 1.30.1
+catalog:
+  yup: 1.7.1
+  "@types/node": 24.19.3
+  "@types/ws": 8.18.2
+  esbuild: 0.28.2
+  fast-check: 5.0.1
+  vitest: 5.1.2
+  ws: 8.23.4
+minimumReleaseAgeExclude:
+  - "@expo/image-utils@0.12.8"
+  - "@expo/require-utils@58.0.7"
+  - expo-asset@58.0.22
+  - expo-constants@58.0.17
+  - expo-font@58.0.13
+  - expo-glass-effect@58.0.7
+  - expo-linking@58.0.19
+  - expo-router@58.1.3
+  - expo-server@58.1.3

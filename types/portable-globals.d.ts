@@ -1,0 +1,16 @@
+// The only globals beyond ES2022 that packages may use: Hermes, browsers and Node all have them.
+
+declare function setTimeout(task: () => void, ms: number): unknown;
+declare function clearTimeout(handle: unknown): void;
+
+declare class TextEncoder {
+  encode(text: string): Uint8Array<ArrayBuffer>;
+}
+
+declare class TextDecoder {
+  constructor(
+    encoding?: 'utf-8',
+    options?: { fatal?: boolean; ignoreBOM?: boolean },
+  );
+  decode(bytes: Uint8Array): string;
+}
