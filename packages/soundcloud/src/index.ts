@@ -1,1 +1,2 @@
 export type * from './client.ts';
+export * from './describe-failure.ts';
