@@ -1,0 +1,137 @@
+import { attemptAsync } from '@group-music/protocol';
+import {
+  type AudioMetadata,
+  type AudioPlaylistStatus,
+  createAudioPlaylist,
+} from 'expo-audio';
+
+/** What the playlist did by itself. Never called from inside a deck's method, `poll` aside. */
+export interface DeckListener {
+  /** The successor is now the current song. */
+  advanced(): void;
+  /** The current song ended, and nothing followed it. */
+  ranOut(): void;
+  /** A car's Previous button moved into the history, whose files are deleted. */
+  wentBack(): void;
+  /** The playlist is of no more use. The fault may lie with a song that has since been left. */
+  broke(isCurrentSong: boolean): void;
+  /** `reported` crossed a thread and may be out of date; `live` was read just now. */
+  measured(reported: AudioPlaylistStatus, live: AudioPlaylistStatus): void;
+}
+
+export type Deck = ReturnType<typeof createDeck>;
+
+/** A position that falls further than this belongs to a song that began again. */
+const REWIND_SECONDS = 0.5;
+
+/**
+ * One expo-audio playlist, held as history + current + one successor.
+ * It only ever appends, removes its tail or clears: any other edit restarts the song on iOS.
+ * It follows the live index and not `trackChanged`, which both phones can swallow.
+ */
+export function createDeck(metadata: AudioMetadata, listener: DeckListener) {
+  const playlist = createAudioPlaylist();
+  /** The current song's place; null while empty. */
+  let index: number | null = null;
+  let hasSuccessor = false;
+  /** Until the playlist reports itself empty, its events are about songs that were cleared. */
+  let isClearing = false;
+  let isClosed = false;
+
+  function inspect(reported: AudioPlaylistStatus, isStale: () => boolean) {
+    if (isClosed) return;
+    const live = playlist.currentStatus;
+    if (index !== null && live.currentIndex > index) {
+      index = live.currentIndex;
+      hasSuccessor = false;
+      listener.advanced();
+    } else if (index !== null && live.currentIndex < index) {
+      listener.wentBack();
+    }
+    const isCurrentSong =
+      !isStale() && reported.trackCount > 0 && reported.currentIndex === index;
+    // Android alone reports errors, in a field that the library's types leave out.
+    if ('error' in reported) listener.broke(isCurrentSong);
+    else if (!isCurrentSong) return;
+    else if (reported.didJustFinish) listener.ranOut();
+    else listener.measured(reported, playlist.currentStatus);
+  }
+
+  function clear() {
+    if (index === null) return;
+    index = null;
+    hasSuccessor = false;
+    isClearing = true;
+    playlist.clear();
+  }
+
+  const subscription = playlist.addListener('playlistStatusUpdate', (status) =>
+    // The web playlist emits from inside its methods.
+    Promise.resolve().then(() => {
+      if (status.trackCount === 0) isClearing = false;
+      inspect(status, () => isClearing);
+    }),
+  );
+  playlist.setActiveForLockScreen(true, metadata, {
+    showNextTrack: true,
+    isLiveStream: false,
+  });
+
+  return {
+    historyLength: () => index ?? 0,
+    /** Looks at the playlist without waiting for an event. */
+    poll: () => inspect(playlist.currentStatus, () => false),
+    load(uri: string) {
+      clear();
+      index = 0;
+      playlist.add({ uri });
+    },
+    setSuccessor(uri: string) {
+      if (index === null) return;
+      // Adding first means that a player which has just moved on to the old successor lands on the new one.
+      playlist.add({ uri });
+      if (hasSuccessor) playlist.remove(index + 1);
+      hasSuccessor = true;
+    },
+    /** False when the player had already moved on to it. The deck is then empty. */
+    dropSuccessor(): boolean {
+      if (index === null || !hasSuccessor) return true;
+      const before = playlist.currentStatus;
+      if (before.currentIndex === index) {
+        playlist.remove(index + 1);
+        hasSuccessor = false;
+        // Losing the song that it had just begun sends the player back to an earlier one's start.
+        const after = playlist.currentStatus;
+        const hasRewound =
+          (after.currentTime || 0) < before.currentTime - REWIND_SECONDS;
+        if (after.currentIndex === index && !hasRewound) return true;
+      }
+      clear();
+      return false;
+    },
+    /** False when there is no successor. */
+    advance(): boolean {
+      if (index === null || !hasSuccessor) return false;
+      // Does nothing if the player got there first, as nothing lies beyond.
+      playlist.next();
+      index += 1;
+      hasSuccessor = false;
+      return true;
+    },
+    clear,
+    play: () => playlist.play(),
+    pause: () => playlist.pause(),
+    seek(positionMs: number) {
+      void attemptAsync(() => playlist.seekTo(positionMs / 1000));
+    },
+    show: (song: AudioMetadata) => playlist.updateLockScreenMetadata(song),
+    close() {
+      clear();
+      isClosed = true;
+      subscription.remove();
+      // The first leaves the lock screen; only the second frees the native player.
+      playlist.destroy();
+      playlist.release();
+    },
+  };
+}
