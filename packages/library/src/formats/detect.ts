@@ -1,0 +1,50 @@
+import type { AudioExtension } from '@group-music/protocol';
+import type { ByteSource } from '../byte-source.ts';
+import { latin1 } from '../bytes.ts';
+import { Unreadable } from '../unreadable.ts';
+import { id3Length } from './id3.ts';
+import { findFrames } from './mpeg-frames.ts';
+
+export interface Format {
+  readonly extension: AudioExtension;
+  /** Where the audio starts, after any ID3v2 tags and padding. */
+  readonly start: number;
+}
+
+const SIGNATURES: readonly (readonly [RegExp, AudioExtension])[] = [
+  [/^fLaC/, 'flac'],
+  [/^OggS.{24}OpusHead/s, 'opus'],
+  [/^OggS.{25}(?:vorbis|FLAC)/s, 'ogg'],
+  [/^RIFF.{4}WAVE/s, 'wav'],
+  [/^FORM.{4}AIF[FC]/s, 'aiff'],
+  [/^.{4}ftyp/s, 'm4a'],
+];
+/** Archives and video containers, which may hold MP3 frames without being an MP3. */
+const WRAPPERS = /^(?:PK|Rar!|RIFF|FLV|OggS|.E\xdf\xa3|0&\xb2u|.{257}ustar)/s;
+const HEAD_BYTES = 262;
+/** How far the first MP3 frame may lie: rips begin in mid-frame, and taggers leave padding behind a tag. */
+const UNTAGGED_SLACK = 16 * 1024;
+const TAGGED_SLACK = 256 * 1024;
+
+/** Tells the format by content alone. Throws `Unreadable` when it is none of ours. */
+export async function detectFormat(source: ByteSource): Promise<Format> {
+  if (source.size === 0) throw new Unreadable('empty');
+  let start = 0;
+  let head = await source.read(0, HEAD_BYTES);
+  while (id3Length(head) > 0) {
+    start += id3Length(head);
+    head = await source.read(start, HEAD_BYTES);
+  }
+
+  const text = latin1(head, 0, HEAD_BYTES);
+  const signed = SIGNATURES.find(([signature]) => signature.test(text));
+  if (signed) return { extension: signed[1], start };
+  if (WRAPPERS.test(text)) throw new Unreadable('unsupported');
+
+  let [frame] = findFrames(await source.read(start, UNTAGGED_SLACK));
+  if (!frame && start > 0) {
+    [frame] = findFrames(await source.read(start, TAGGED_SLACK));
+  }
+  if (!frame) throw new Unreadable(start > 0 ? 'damaged' : 'unsupported');
+  return { extension: frame.extension, start: start + frame.offset };
+}

@@ -1,0 +1,56 @@
+import type { AudioExtension } from '@group-music/protocol';
+import { type IAudioMetadata, parseFromTokenizer } from 'music-metadata';
+import {
+  AbstractRandomAccessTokenizer,
+  EndOfStreamError,
+  type IReadChunkOptions,
+} from 'strtok3';
+import { type ByteSource, MAX_TAG_BYTES } from '../byte-source.ts';
+import { condense } from './condense.ts';
+import type { Format } from './detect.ts';
+import type { Wanted } from './wanted.ts';
+
+const MIME_TYPES: Record<AudioExtension, string> = {
+  mp3: 'audio/mpeg',
+  aac: 'audio/mpeg',
+  m4a: 'audio/mp4',
+  flac: 'audio/flac',
+  ogg: 'audio/ogg',
+  opus: 'audio/ogg',
+  wav: 'audio/wav',
+  aiff: 'audio/aiff',
+};
+
+class SourceTokenizer extends AbstractRandomAccessTokenizer {
+  readonly fileInfo: { size: number; mimeType: string };
+  private readonly source: ByteSource;
+
+  constructor(source: ByteSource, mimeType: string) {
+    super({ maxBufferSize: MAX_TAG_BYTES });
+    this.source = source;
+    this.fileInfo = { size: source.size, mimeType };
+  }
+
+  protected async readAt(
+    target: Uint8Array,
+    { position, length, mayBeLess }: Required<IReadChunkOptions>,
+  ): Promise<number> {
+    const bytes = await this.source.read(position, length);
+    if (bytes.length < length && !mayBeLess) throw new EndOfStreamError();
+    target.set(bytes);
+    return bytes.length;
+  }
+}
+
+/** Runs music-metadata over a file whose format is known. Throws when it is damaged. */
+export async function parseMetadata(
+  source: ByteSource,
+  format: Format,
+  wanted: Wanted,
+): Promise<IAudioMetadata> {
+  const tokenizer = new SourceTokenizer(
+    await condense(source, format, wanted),
+    MIME_TYPES[format.extension],
+  );
+  return parseFromTokenizer(tokenizer, { skipCovers: wanted === 'text' });
+}

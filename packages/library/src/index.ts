@@ -1,0 +1,22 @@
+export type { ByteSource } from './byte-source.ts';
+export { isPlainlyMusic, isPrivateSound } from './plainly-music.ts';
+export { readPicture } from './read-picture.ts';
+export { readFileTags, readTags } from './read-tags.ts';
+export { type Scan, type ScanOptions, scanSongs } from './scan.ts';
+export { shortHash } from './short-hash.ts';
+export {
+  detectExtension,
+  type OpenFile,
+  openSong,
+  readSong,
+  type SongFile,
+  songEntry,
+} from './song-file.ts';
+export { type Tags, tidyTags } from './tags.ts';
+export {
+  CAUSES,
+  type Cause,
+  type LeftOut,
+  leftOut,
+  pastLibraryLimit,
+} from './unreadable.ts';

@@ -1,0 +1,76 @@
+import { attemptAsync, fail, LIMITS, type Result } from '@group-music/protocol';
+import type { IFormat } from 'music-metadata';
+import {
+  type ByteSource,
+  bufferedSource,
+  memorySource,
+  sliceSource,
+} from './byte-source.ts';
+import { detectFormat, type Format } from './formats/detect.ts';
+import { fieldsOf } from './formats/fields.ts';
+import { mpegSeconds } from './formats/mpeg-duration.ts';
+import { oggSeconds } from './formats/ogg-duration.ts';
+import { parseMetadata } from './formats/parse.ts';
+import { type RawTags, type Tags, tidyTags } from './tags.ts';
+import { type Cause, causeOf, Unreadable } from './unreadable.ts';
+
+/** MPEG frames stand alone, so the song plays even when its tag is damaged. */
+async function readMpeg(source: ByteSource, format: Format): Promise<RawTags> {
+  const seconds = await mpegSeconds(source, format.start);
+  const parsed = await attemptAsync(() =>
+    parseMetadata(source, format, 'text'),
+  );
+  if (parsed.ok) return { ...fieldsOf(parsed.value), seconds };
+  if (causeOf(parsed.error) === 'cannotOpen') throw parsed.error;
+  return { seconds };
+}
+
+function assertPlayable({ hasVideo, sampleRate, trackInfo }: IFormat): void {
+  if (hasVideo) throw new Unreadable('video');
+  if (
+    trackInfo.some(({ codecName = '' }) => /drms|enca|aavd/.test(codecName))
+  ) {
+    throw new Unreadable('protected');
+  }
+  if (sampleRate === undefined) throw new Unreadable('damaged');
+}
+
+async function readRaw(file: ByteSource): Promise<RawTags> {
+  if (file.size > LIMITS.fileBytes) throw new Unreadable('tooLarge');
+  const source = bufferedSource(file);
+  const format = await detectFormat(source);
+  const { extension } = format;
+  if (extension === 'mp3' || extension === 'aac') {
+    return readMpeg(source, format);
+  }
+
+  const metadata = await parseMetadata(source, format, 'text');
+  assertPlayable(metadata.format);
+  const { duration, sampleRate = 0 } = metadata.format;
+  const isOgg = extension === 'ogg' || extension === 'opus';
+  const seconds = isOgg
+    ? await oggSeconds(sliceSource(source, format.start), sampleRate)
+    : duration;
+  return { ...fieldsOf(metadata), seconds };
+}
+
+/** Reads a song's tags by ranges of at most 64 KB. `fileName` is only the title of last resort. */
+export async function readFileTags(
+  file: ByteSource,
+  fileName: string,
+): Promise<Result<Tags, Cause>> {
+  const tags = await attemptAsync(async () =>
+    tidyTags(await readRaw(file), fileName),
+  );
+  return tags.ok ? tags : fail(causeOf(tags.error));
+}
+
+/** The tags of a song that is in memory. Rejects, with a message fit to show, when it is not one. */
+export async function readTags(
+  bytes: Uint8Array,
+  fileName: string,
+): Promise<Tags> {
+  const tags = await readFileTags(memorySource(bytes), fileName);
+  if (!tags.ok) throw new Unreadable(tags.error);
+  return tags.value;
+}

@@ -1,0 +1,68 @@
+import { describe, expect, test } from 'vitest';
+import { isPlainlyMusic } from '../src/index.ts';
+
+const UNTAGGED = 'Unknown artist';
+
+describe.each(['', '/storage/emulated/0/', '/storage/1A2B-3C4D/'])(
+  'under %j',
+  (root) => {
+    test.each([
+      'Music/Ada/song.mp3',
+      'music/song.mp3',
+      'Music/The Alarms/Call Me.mp3',
+      'Music/The Complete Recordings/01.flac',
+      'Music/Atlantic Records/Ringtone.mp3',
+      'Music/Records/Voice of Reason.mp3',
+      'Music/Pet Sounds/Voicemail.mp3',
+      'Music/Ada/Call 911.mp3',
+      'Music/Voicenotes/Attention.mp3',
+    ])('%s is shared without tags', (path) => {
+      expect(isPlainlyMusic(root + path, UNTAGGED)).toBe(true);
+    });
+
+    test.each([
+      'Download/song.mp3',
+      'song.mp3',
+      'Musical ideas/take.m4a',
+      'Android/media/some.game/music/level.ogg',
+    ])('%s is shared only with an artist', (path) => {
+      expect(isPlainlyMusic(root + path, 'Ada')).toBe(true);
+      expect(isPlainlyMusic(root + path, UNTAGGED)).toBe(false);
+      expect(isPlainlyMusic(root + path, '<unknown>')).toBe(false);
+    });
+
+    test.each([
+      'WhatsApp/Media/WhatsApp Voice Notes/PTT-0001.opus',
+      'Android/media/com.whatsapp/WhatsApp/Media/WhatsApp Voice Notes/202701/a.opus',
+      'WhatsApp Business/Media/WhatsApp Business Voice Notes/a.opus',
+      'Telegram/Telegram Audio/4_5.ogg',
+      'Ringtones/chime.ogg',
+      'Notifications/ping.ogg',
+      'Alarms/wake.mp3',
+      'media/audio/notifications/ping.ogg',
+      'Recordings/Call/call-01.m4a',
+      'Recordings/Voice Recorder/Idea.m4a',
+      'Call/Home.m4a',
+      'Sounds/Idea.m4a',
+      'MIUI/sound_recorder/call_rec/Home.mp3',
+      'PhoneRecord/Home.aac',
+      'EasyVoiceRecorder/Idea.wav',
+      'Voicemails/1.mp3',
+      '录音/1.mp3',
+      'Music/Recordings/Standard Recordings/Idea.mp3',
+      'Music/Call Recordings/Home.mp3',
+      'Music/Sound records/Idea.m4a',
+      'Music/RINGTONES/cut.mp3',
+      'Music/PTT-20270101-WA0003.opus',
+      'Music/Voice 001.m4a',
+      'Music/New Recording 2.m4a',
+      'Download/Call recording Home_270101.m4a',
+      'Download/WhatsApp Ptt 2027-01-01 at 10.00.00.ogg',
+      'Download/AUD-20270101-WA0001.m4a',
+      'Music/tone.m4r',
+    ])('%s is never shared', (path) => {
+      expect(isPlainlyMusic(root + path, 'Ada')).toBe(false);
+      expect(isPlainlyMusic(root + path, UNTAGGED)).toBe(false);
+    });
+  },
+);

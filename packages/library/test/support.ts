@@ -1,0 +1,63 @@
+import { readFileSync } from 'node:fs';
+
+export function fixture(name: string): Uint8Array {
+  return new Uint8Array(
+    readFileSync(new URL(`./fixtures/${name}`, import.meta.url)),
+  );
+}
+
+export const join = (...parts) =>
+  new Uint8Array(Buffer.concat(parts.map((part) => Buffer.from(part))));
+
+export const u32 = (value, bits = 8) =>
+  [3, 2, 1, 0].map((place) => (value >>> (place * bits)) & (2 ** bits - 1));
+
+/** MP3 frames with no tag. */
+export const bareMp3 = fixture('vbr.mp3');
+
+export const latin1Text = (text) => join([0], Buffer.from(text, 'latin1'));
+export const utf16Text = (text) =>
+  join([1], Buffer.from(`\ufeff${text}`, 'utf16le'));
+export const utf8Text = (text) => join([3], text);
+
+export function id3Frames(version, frames) {
+  return join(
+    ...frames.map(([id, body]) =>
+      version === 2
+        ? join(id, u32(body.length).slice(1), body)
+        : join(id, u32(body.length, version === 4 ? 7 : 8), [0, 0], body),
+    ),
+  );
+}
+
+export const id3Around = (version, flags, body) =>
+  join('ID3', [version, 0, flags], u32(body.length, 7), body);
+
+export const id3 = (version, frames) =>
+  id3Around(version, 0, id3Frames(version, frames));
+
+export function box(name, ...children) {
+  const body = join(...children);
+  return join(u32(body.length + 8), Buffer.from(name, 'latin1'), body);
+}
+
+/** An open file that keeps count of what is read from it. */
+export function watched(bytes: Uint8Array, size = bytes.length) {
+  const file = {
+    uri: 'file:///song',
+    version: '1',
+    size,
+    bytesRead: 0,
+    longestRead: 0,
+    isOpen: true,
+    async read(offset, length) {
+      file.bytesRead += length;
+      file.longestRead = Math.max(file.longestRead, length);
+      return bytes.slice(offset, offset + length);
+    },
+    close() {
+      file.isOpen = false;
+    },
+  };
+  return file;
+}
