@@ -1,0 +1,5 @@
+import { borrowPort } from '@group-music/desktop-link';
+import { openDesktopLink } from './desktop/open-web-socket';
+import type { Listen } from './ports';
+
+export const listen: Listen = (accept) => borrowPort(openDesktopLink, accept);

@@ -1,0 +1,72 @@
+import {
+  type Address,
+  type Cancel,
+  fail,
+  ok,
+  type Result,
+  type Socket,
+  systemClock,
+} from '@group-music/protocol';
+import { acceptWebSocket } from '@group-music/websocket';
+import { readPortLink } from './port-link.ts';
+import { LINK_PATHS, type OpenLink, RELINK_AFTER_MS } from './wire.ts';
+
+export interface BorrowedPort {
+  addresses(): readonly Address[];
+  subscribe(listener: () => void): Cancel;
+  /** Stops accepting. Accepted sockets stay open. */
+  close(): void;
+}
+
+const NO_DESKTOP =
+  'Group Music is not running on this computer. Start it, then try again.';
+
+/** Accepts guests on the desktop's port, and borrows it again if the desktop restarts. */
+export function borrowPort(
+  openLink: OpenLink,
+  accept: (socket: Socket) => void,
+): Promise<Result<BorrowedPort>> {
+  const listeners = new Set<() => void>();
+  let addresses: readonly Address[] = [];
+  let hasListened = false;
+  /** Ends the link, or the wait for the next one. */
+  let cancel: Cancel;
+
+  const port: BorrowedPort = {
+    addresses: () => addresses,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => cancel(),
+  };
+
+  function setAddresses(next: readonly Address[]) {
+    if (next.length + addresses.length === 0) return;
+    addresses = next;
+    for (const listener of listeners) listener();
+  }
+
+  return new Promise((resolve) => {
+    function lose(why: string) {
+      cancel();
+      if (hasListened) cancel = systemClock.after(RELINK_AFTER_MS, link);
+      else resolve(fail(new Error(why)));
+      setAddresses([]);
+    }
+
+    function link() {
+      cancel = readPortLink(openLink(LINK_PATHS.port), {
+        connection: (stream) => accept(acceptWebSocket(stream)),
+        lost: () => lose(NO_DESKTOP),
+        status(status) {
+          if (status.refusal) return lose(status.refusal);
+          hasListened = true;
+          setAddresses(status.addresses);
+          resolve(ok(port));
+        },
+      });
+    }
+    link();
+  });
+}

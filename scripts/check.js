@@ -1,0 +1,4 @@
+import { installWhenStale, pnpm } from './workspace.js';
+
+installWhenStale();
+pnpm(['run', 'check']);
