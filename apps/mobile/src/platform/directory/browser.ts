@@ -1,0 +1,77 @@
+import { type Cancel, systemClock } from '@group-music/protocol';
+import type { SessionDirectory, SessionListing } from '@group-music/session';
+import type Zeroconf from 'react-native-zeroconf';
+import { onForeground, onNetworkChange } from '../phone-events';
+import { listingOf, SERVICE_NAME } from './service';
+
+/** Each listing is asked for its summary, so a noisy neighbour must not add them without end. */
+const MAX_SERVICES = 50;
+const RETRY_MS = 5_000;
+
+type Listener = Parameters<SessionDirectory['browse']>[0];
+
+/** Shares the library's one scan among any number of listeners. */
+export function createBrowser(zeroconf: Zeroconf): SessionDirectory['browse'] {
+  const listeners = new Set<Listener>();
+  const services = new Map<string, SessionListing>();
+  let stopWatching: Cancel[] = [];
+  let cancelRetry: Cancel | null = null;
+
+  function listings(): SessionListing[] {
+    const bySession = [...services.values()].map(
+      (it) => [it.sessionId, it] as const,
+    );
+    return [...new Map(bySession).values()];
+  }
+
+  function report() {
+    const current = listings();
+    for (const listener of [...listeners]) listener(current);
+  }
+
+  function scan() {
+    cancelRetry?.();
+    cancelRetry = null;
+    zeroconf.scan(SERVICE_NAME, 'tcp', 'local.');
+  }
+
+  /** Whatever left while the scan was deaf is never reported as gone. */
+  function startAfresh() {
+    const hadServices = services.size > 0;
+    services.clear();
+    scan();
+    if (hadServices) report();
+  }
+
+  zeroconf.on('resolved', (service) => {
+    const listing = listingOf(service);
+    const hasRoom = services.size < MAX_SERVICES || services.has(service.name);
+    if (!listing || !hasRoom || listeners.size === 0) return;
+    services.set(service.name, listing);
+    report();
+  });
+  zeroconf.on('remove', (name) => services.delete(name) && report());
+  // Neither a failed scan nor a failed look-up is tried again by the library.
+  zeroconf.on('error', () => {
+    if (listeners.size > 0) cancelRetry ??= systemClock.after(RETRY_MS, scan);
+  });
+
+  return (listener) => {
+    if (listeners.size === 0) {
+      stopWatching = [onForeground(startAfresh), onNetworkChange(startAfresh)];
+      scan();
+    }
+    listeners.add(listener);
+    void Promise.resolve().then(
+      () => listeners.has(listener) && listener(listings()),
+    );
+
+    return () => {
+      if (!listeners.delete(listener) || listeners.size > 0) return;
+      for (const stop of stopWatching) stop();
+      cancelRetry?.();
+      services.clear();
+      zeroconf.stop();
+    };
+  };
+}

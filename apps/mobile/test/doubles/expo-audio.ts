@@ -1,0 +1,222 @@
+// expo-audio's playlist as its Swift and Kotlin behave, with a `speaker` to drive and inspect it.
+import { setImmediate } from 'node:timers';
+import { disk } from './expo-file-system';
+
+const isIos = process.env.EXPO_OS === 'ios';
+const SONG_SECONDS = 180;
+
+export const speaker = {
+  /** Every playlist whose native player has not been freed. */
+  playlists: new Set(),
+  lockScreen: null,
+  lockScreenLosses: 0,
+  mode: null,
+  /** Addresses that will not load. A `file://` that is not on the disk fails too. */
+  broken: new Set(),
+  /** Addresses that buffer until `finishBuffering`. */
+  slow: new Set(),
+  /** Every start of a song, in order. */
+  begun: [],
+  /** Runs before each call from JS, as the player's own thread may. */
+  beforeCall: null,
+  get playlist() {
+    return [...speaker.playlists].at(-1);
+  },
+  /** The address that can be heard, or null. */
+  get sounding() {
+    const audible = [...speaker.playlists].filter((it) => it.isPlaying);
+    if (audible.length > 1) throw new Error('Two playlists are sounding.');
+    return audible[0]?.uri ?? null;
+  },
+  playFor: (seconds) => speaker.playlist.playFor(seconds),
+  finishSong: () => speaker.playlist.finishSong(),
+  finishBuffering() {
+    speaker.slow.clear();
+    speaker.playlist.load();
+  },
+  /** A button of the lock screen or a car. A call or an unplugged cable acts as `pause`. */
+  press: (button) => speaker.lockScreen?.playlist.press(button),
+  reset() {
+    for (const set of [speaker.playlists, speaker.broken, speaker.slow])
+      set.clear();
+    Object.assign(speaker, {
+      lockScreen: null,
+      lockScreenLosses: 0,
+      mode: null,
+      begun: [],
+      beforeCall: null,
+    });
+  },
+};
+
+class NativePlaylist {
+  sources = [];
+  index = 0;
+  position = 0;
+  /** loading, ready, ended, failed; Android's `failed` is for good. */
+  state = 'ended';
+  wantsToPlay = false;
+  listeners = new Set();
+
+  get uri() {
+    return this.sources[this.index];
+  }
+  get isPlaying() {
+    return this.wantsToPlay && this.state === 'ready';
+  }
+  get isDead() {
+    return !isIos && this.state === 'failed';
+  }
+  status() {
+    const isReady = this.state === 'ready';
+    const isBuffering = isIos ? !isReady : this.state === 'loading';
+    return {
+      currentIndex: this.index,
+      trackCount: this.sources.length,
+      currentTime: isIos && !isReady ? Number.NaN : this.position,
+      duration: isReady ? SONG_SECONDS : 0,
+      playing: this.isPlaying,
+      isBuffering,
+      isLoaded: isReady || (!isIos && this.state === 'ended'),
+      didJustFinish: false,
+    };
+  }
+  /** Events cross a thread, so the playlist may have changed by the time that they arrive. `trackChanged` is always swallowed. */
+  emit(changes) {
+    const status = { ...this.status(), ...changes };
+    setImmediate(() => {
+      for (const listener of this.listeners) listener(status);
+    });
+  }
+  moveTo(index) {
+    this.index = index;
+    this.position = 0;
+    if (this.isDead) return;
+    this.state = 'loading';
+    speaker.begun.push(this.uri);
+    this.emit();
+    setImmediate(() => this.load());
+  }
+  load() {
+    if (this.state !== 'loading' || speaker.slow.has(this.uri)) return;
+    const isMissing = this.uri.startsWith('file://') && !disk.get(this.uri);
+    this.state = isMissing || speaker.broken.has(this.uri) ? 'failed' : 'ready';
+    if (this.state === 'ready') this.emit();
+    else if (!isIos)
+      this.emit({ error: { message: 'Source error', code: 2005 } });
+  }
+  end() {
+    if (this.isDead) return;
+    const isNews = this.state !== 'ended';
+    this.state = 'ended';
+    if (isIos) this.wantsToPlay = false;
+    if (isNews) this.emit({ didJustFinish: true });
+  }
+  playFor(seconds) {
+    if (!this.isPlaying) return;
+    this.position += seconds;
+    this.emit();
+  }
+  finishSong() {
+    if (this.index + 1 < this.sources.length) this.moveTo(this.index + 1);
+    else this.end();
+  }
+  press(button) {
+    if (button === 'play' || button === 'pause')
+      this.setPlaying(button === 'play');
+    if (button === 'next' && speaker.lockScreen.options.showNextTrack)
+      this.next();
+    // Android offers Previous to a car whatever the options say.
+    if (button === 'previous' && !isIos)
+      this.moveTo(Math.max(0, this.index - 1));
+  }
+  setPlaying(wantsToPlay) {
+    this.wantsToPlay = wantsToPlay;
+    if (this.state === 'ready') this.emit();
+  }
+  next() {
+    if (this.index + 1 < this.sources.length) this.moveTo(this.index + 1);
+  }
+  add({ uri }) {
+    const count = this.sources.push(uri);
+    if (count === 1 || (isIos && this.state === 'ended'))
+      this.moveTo(count - 1);
+    this.emit();
+  }
+  remove(index) {
+    if (index >= this.sources.length) return;
+    this.sources.splice(index, 1);
+    const last = this.sources.length - 1;
+    if (index < this.index) {
+      if (isIos) this.moveTo(this.index - 1);
+      else this.index -= 1;
+    } else if (index === this.index && (isIos || index <= last)) {
+      this.moveTo(Math.min(index, last));
+    } else if (index === this.index) {
+      Object.assign(this, { index: 0, position: 0 });
+      this.end();
+    }
+    this.emit();
+  }
+  clear() {
+    Object.assign(this, {
+      sources: [],
+      index: 0,
+      position: 0,
+      wantsToPlay: false,
+    });
+    if (isIos) this.state = 'ended';
+    else this.end();
+    this.emit();
+  }
+  show(metadata, options = speaker.lockScreen.options) {
+    if (!isIos && /^(?:content|data):/.test(metadata.artworkUrl ?? '')) {
+      throw new Error('MalformedURLException');
+    }
+    speaker.lockScreen = { playlist: this, metadata, options };
+  }
+}
+
+export function createAudioPlaylist() {
+  const native = new NativePlaylist();
+  speaker.playlists.add(native);
+  const isOnLockScreen = () => speaker.lockScreen?.playlist === native;
+  const methods = {
+    play: () => native.setPlaying(true),
+    pause: () => native.setPlaying(false),
+    next: () => native.next(),
+    add: (source) => native.add(source),
+    remove: (index) => native.remove(index),
+    clear: () => native.clear(),
+    async seekTo(seconds) {
+      if (native.state === 'ready') native.position = seconds;
+      native.emit();
+    },
+    setActiveForLockScreen: (_isActive, metadata, options) =>
+      native.show(metadata, options),
+    updateLockScreenMetadata: (metadata) =>
+      isOnLockScreen() && native.show(metadata),
+    destroy() {
+      if (!isOnLockScreen()) return;
+      speaker.lockScreen = null;
+      speaker.lockScreenLosses += 1;
+    },
+    release: () => speaker.playlists.delete(native),
+    addListener(event, listener) {
+      if (event === 'playlistStatusUpdate') native.listeners.add(listener);
+      return { remove: () => native.listeners.delete(listener) };
+    },
+  };
+  return new Proxy(methods, {
+    get(_, name) {
+      if (!speaker.playlists.has(native))
+        throw new Error('The playlist was released.');
+      speaker.beforeCall?.(name);
+      return name === 'currentStatus' ? native.status() : methods[name];
+    },
+  });
+}
+
+export async function setAudioModeAsync(mode) {
+  speaker.mode = mode;
+}
