@@ -68,6 +68,10 @@ export const PERSON_COLORS = [
 ] as const;
 
 export const PIXEL_FONT = 'PixelifySans';
-export const CONTROL_RADIUS = 12;
+export const RADIUS = { card: 16, control: 12 } as const;
+export const CONTROL_HEIGHT = 52;
+export const TOUCH_TARGET = 44;
+/** Large text stops growing here in controls and headers, which cannot wrap. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
 export const GRID_SIZE = 64;
 export const MOTION_MS = 180;

@@ -1,0 +1,1 @@
+export { RootRoute as default } from '@/routes/root/route';

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { box } from '@/theme/cover-art';
+import { MARK } from '@/theme/mark';
+import { usePalette } from '@/theme/use-palette';
+import { Text } from './text';
+
+const CELL = 8;
+
+function notePath(isLeftNote: boolean): string {
+  return MARK.cells
+    .filter((cell) => cell.isLeftNote === isLeftNote)
+    .map(({ x, y }) => box(x, y, 1, 1))
+    .join('');
+}
+
+/** The mark, the name and what the app is for. */
+export function Logo() {
+  const palette = usePalette();
+  return (
+    <View className="items-center gap-2 py-6">
+      <View aria-hidden className="pb-2">
+        <Svg
+          width={MARK.width * CELL}
+          height={MARK.height * CELL}
+          viewBox={`0 0 ${MARK.width} ${MARK.height}`}
+        >
+          <Path d={notePath(true)} fill={palette.primary} />
+          <Path d={notePath(false)} fill={palette.accent} />
+        </Svg>
+      </View>
+      <Text role="heading" variant="display" centered>
+        Group Music
+      </Text>
+      <Text tone="muted" centered className="max-w-72">
+        Everyone’s songs, one speaker, and a vote on what plays next.
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,23 @@
+/** "1 song", "1,204 songs". */
+export function count(amount: number, one: string, many = `${one}s`): string {
+  return `${amount.toLocaleString('en-US')} ${amount === 1 ? one : many}`;
+}
+
+/** "3:07", or "1:03:07" from an hour up. */
+export function formatDuration(ms: number): string {
+  const total = Math.floor(ms / 1000);
+  const pad = (part: number) => String(part).padStart(2, '0');
+  const hours = Math.floor(total / 3600);
+  const minutes = Math.floor(total / 60) % 60;
+  const seconds = pad(total % 60);
+  return hours > 0
+    ? `${hours}:${pad(minutes)}:${seconds}`
+    : `${minutes}:${seconds}`;
+}
+
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
+
+/** Wraps a name for use in an English sentence, which a right-to-left name would otherwise reorder. */
+export function inSentence(name: string): string {
+  return RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+}

@@ -1,0 +1,28 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { PixelifySans_600SemiBold } from '@expo-google-fonts/pixelify-sans/600SemiBold';
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import { loadProfile } from '@/stores/profile';
+import { PIXEL_FONT } from '@/theme/tokens';
+
+void preventAutoHideAsync();
+
+/** True once the first screen can be drawn. The splash stays until then. */
+export function useLaunch(): boolean {
+  const [hasFonts, fontError] = useFonts({
+    [PIXEL_FONT]: PixelifySans_600SemiBold,
+    ...MaterialCommunityIcons.font,
+  });
+  const [hasData, setHasData] = useState(false);
+  const isReady = hasData && (hasFonts || fontError !== null);
+
+  useEffect(() => {
+    void loadProfile().then(() => setHasData(true));
+  }, []);
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  return isReady;
+}
