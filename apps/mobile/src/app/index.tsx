@@ -1,1 +1,1 @@
-export { Logo as default } from '@/components/logo';
+export { OpeningRoute as default } from '@/routes/opening/route';

@@ -5,6 +5,8 @@ import { Text } from './text';
 interface Props {
   title: string;
   subtitle?: string;
+  /** A word about a passing state. It shares the subtitle's line, so the row keeps its height. */
+  status?: string;
   /** More lines, under the subtitle. */
   children?: ReactNode;
   /** Artwork or an avatar. */
@@ -20,6 +22,7 @@ interface Props {
 export function Row({
   title,
   subtitle,
+  status,
   children,
   leading,
   accessory,
@@ -34,8 +37,13 @@ export function Row({
         <Text variant="strong" numberOfLines={1}>
           {title}
         </Text>
-        {subtitle ? (
+        {subtitle || status ? (
           <Text variant="small" tone="muted" numberOfLines={1}>
+            {status ? (
+              <Text variant="small" tone="warning">
+                {status} ·{' '}
+              </Text>
+            ) : null}
             {subtitle}
           </Text>
         ) : null}

@@ -45,7 +45,7 @@ export function Screen({ title, children, holdsList, footer }: Props) {
         </ScrollView>
       )}
       <Toasts />
-      {footer ? <View className="px-4 pt-2 pb-4">{footer}</View> : null}
+      {footer ? <View className="gap-3 px-4 pt-2 pb-4">{footer}</View> : null}
     </Page>
   );
 }

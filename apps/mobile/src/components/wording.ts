@@ -1,3 +1,5 @@
+import type { SessionSummary } from '@group-music/protocol';
+
 /** "1 song", "1,204 songs". */
 export function count(amount: number, one: string, many = `${one}s`): string {
   return `${amount.toLocaleString('en-US')} ${amount === 1 ? one : many}`;
@@ -20,4 +22,14 @@ const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
 /** Wraps a name for use in an English sentence, which a right-to-left name would otherwise reorder. */
 export function inSentence(name: string): string {
   return RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+}
+
+/** "Ada’s session". */
+export function sessionName(hostName: string): string {
+  return `${inSentence(hostName)}’s session`;
+}
+
+/** "120 songs · 3 people". */
+export function sessionSize(summary: SessionSummary): string {
+  return `${count(summary.trackCount, 'song')} · ${count(summary.participantCount, 'person', 'people')}`;
 }

@@ -3,8 +3,11 @@ import { PixelifySans_600SemiBold } from '@expo-google-fonts/pixelify-sans/600Se
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { sweepSessionCache } from '@/stores/hosting';
+import { loadMusic, loadSharing, useMusic } from '@/stores/music';
 import { loadProfile } from '@/stores/profile';
 import { PIXEL_FONT } from '@/theme/tokens';
+import { useOnForeground } from './use-on-foreground';
 
 void preventAutoHideAsync();
 
@@ -18,11 +21,20 @@ export function useLaunch(): boolean {
   const isReady = hasData && (hasFonts || fontError !== null);
 
   useEffect(() => {
-    void loadProfile().then(() => setHasData(true));
+    sweepSessionCache();
+    void loadMusic();
+    void Promise.all([loadProfile(), loadSharing()]).then(() =>
+      setHasData(true),
+    );
   }, []);
+  useOnForeground(noticeNewMusicAccess);
   useEffect(() => {
     if (isReady) hide();
   }, [isReady]);
 
   return isReady;
+}
+
+function noticeNewMusicAccess(): void {
+  if (useMusic.getState().access === 'denied') void loadMusic();
 }

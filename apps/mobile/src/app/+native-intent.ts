@@ -1,0 +1,1 @@
+export { routeIncomingLink as redirectSystemPath } from '@/stores/incoming-link';

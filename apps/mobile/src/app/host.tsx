@@ -1,0 +1,1 @@
+export { HostRoute as default } from '@/routes/host/route';

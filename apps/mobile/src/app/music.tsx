@@ -1,0 +1,1 @@
+export { MusicRoute as default } from '@/routes/music/route';

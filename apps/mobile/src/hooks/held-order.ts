@@ -1,0 +1,14 @@
+import type { QueueItem } from '@group-music/protocol';
+
+/**
+ * The live items in the places that they had in `held`. One that has left the queue keeps its place,
+ * and new ones go last. Items are matched by track, since an add changes its id when it is confirmed.
+ */
+export function inHeldOrder(
+  held: readonly QueueItem[],
+  live: readonly QueueItem[],
+): QueueItem[] {
+  const rows = new Map(held.map((item) => [item.track.id, item]));
+  for (const item of live) rows.set(item.track.id, item);
+  return [...rows.values()];
+}

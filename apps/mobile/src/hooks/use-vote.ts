@@ -1,0 +1,16 @@
+import type { QueueItem, Vote } from '@group-music/protocol';
+import { isPending, voteAfterTap } from '@group-music/session';
+import { tick } from '@/platform/haptics';
+import { useSession } from '@/stores/session';
+
+export function useVote(item: QueueItem) {
+  const session = useSession();
+  const vote: Vote = (session && item.votes.get(session.selfId)) ?? 0;
+
+  function tap(arrow: 1 | -1) {
+    tick();
+    session?.vote(item.id, voteAfterTap(vote, arrow));
+  }
+
+  return { vote, tap, canVote: !isPending(item) };
+}

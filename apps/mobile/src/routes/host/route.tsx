@@ -1,0 +1,37 @@
+import { NetworkDeniedBanner } from '@/components/access-banners';
+import { Banner } from '@/components/banner';
+import { Button } from '@/components/button';
+import { MusicCard } from '@/components/music-card';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { useHostSetup } from '@/hooks/use-host-setup';
+import { usePermissions } from '@/hooks/use-permissions';
+
+export function HostRoute() {
+  const { isNetworkDenied } = usePermissions();
+  const { start, isStarting, error } = useHostSetup();
+  return (
+    <Screen
+      title="Host a session"
+      footer={
+        <>
+          {error && <Banner icon="alert" message={error} />}
+          <Button
+            tone="primary"
+            icon="play"
+            label="Start"
+            busy={isStarting}
+            onPress={start}
+          />
+        </>
+      }
+    >
+      {isNetworkDenied && <NetworkDeniedBanner />}
+      <Text tone="muted">
+        All the music plays from this device. Anyone on your Wi-Fi or hotspot
+        can join, add songs and vote.
+      </Text>
+      <MusicCard />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from 'react-native';
+import { Artwork } from '@/components/artwork';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { PersonLine } from '@/components/person-line';
+import { SectionLabel } from '@/components/section-label';
+import { Text } from '@/components/text';
+import { useSessionView } from '@/stores/session';
+import { credit } from '../credit';
+import { HostControls } from './host-controls';
+import { SongProgress } from './song-progress';
+
+const COVER_SIZE = 104;
+
+/** Keeps its height from song to song and while idle, so the rows under it stay where they are. */
+export function NowPlaying() {
+  const item = useSessionView((view) => view.nowPlaying);
+  const artworkUri = useSessionView((view) => view.artworkUri);
+  const isPaused = useSessionView((view) => view.playback.isPaused);
+  const problem = useSessionView((view) => view.playback.problem);
+  const isWaiting = useSessionView((view) => view.queue.length > 0);
+  const playing = isPaused ? 'Paused' : 'Now playing';
+  const idleHint = isWaiting
+    ? 'The next song is on its way.'
+    : 'The next song added starts right away.';
+
+  return (
+    <Card testID="now-playing">
+      <View className="flex-row items-center gap-4">
+        {item ? (
+          <Artwork song={item.track} uri={artworkUri} size={COVER_SIZE} />
+        ) : (
+          <View
+            className="items-center justify-center rounded-control border border-border bg-surface"
+            style={{ width: COVER_SIZE, height: COVER_SIZE }}
+          >
+            <Icon name="speaker" color="outline" size={44} />
+          </View>
+        )}
+        <View className="min-h-32 flex-1 justify-center gap-0.5">
+          <SectionLabel>{item ? playing : 'Idle'}</SectionLabel>
+          <Text variant="headline" numberOfLines={2}>
+            {item?.track.title ?? 'Nothing playing'}
+          </Text>
+          <Text variant="small" tone="muted" numberOfLines={item ? 1 : 2}>
+            {item?.track.artist ?? idleHint}
+          </Text>
+          {item && (
+            <PersonLine deviceId={item.track.ownerDeviceId}>
+              {credit(item)}
+            </PersonLine>
+          )}
+        </View>
+      </View>
+      <SongProgress durationMs={item ? item.track.durationMs : null} />
+      {problem && <Banner icon="alert" message={problem} />}
+      <HostControls playingId={item?.id} isPaused={isPaused} />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import { formatAddress } from '@group-music/protocol';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { Banner } from '@/components/banner';
+import { Card } from '@/components/card';
+import { SectionLabel } from '@/components/section-label';
+import { Text } from '@/components/text';
+import { useSessionStore } from '@/stores/session';
+import { PALETTES } from '@/theme/tokens';
+
+/** The ways in that work when a friend's Join list stays empty. */
+export function Invite() {
+  const addresses = useSessionStore((state) => state.addresses);
+  const [best, ...others] = addresses.map(formatAddress);
+  if (!best) {
+    return (
+      <Banner
+        icon="wifi-off"
+        message="Nobody can join yet. Connect to Wi-Fi or turn on your hotspot."
+      />
+    );
+  }
+
+  return (
+    <Card className="flex-row flex-wrap items-center justify-center gap-x-4">
+      <View
+        accessible
+        role="img"
+        aria-label="QR code to join this session"
+        className="overflow-hidden rounded-control"
+      >
+        {/* Dark on light in both schemes, as cameras expect. */}
+        <QRCode
+          value={`groupmusic://join?address=${encodeURI(best)}`}
+          size={128}
+          quietZone={14}
+          color={PALETTES.light.ink}
+          backgroundColor={PALETTES.light.card}
+        />
+      </View>
+      <View className="min-w-44 flex-1 gap-1.5">
+        <SectionLabel>Invite friends</SectionLabel>
+        <Text variant="small" tone="muted">
+          On the same Wi-Fi or hotspot, they tap Join, scan this, or type:
+        </Text>
+        <Text selectable variant="figure" tone="accent">
+          {[best, ...others].join('\n')}
+        </Text>
+      </View>
+    </Card>
+  );
+}

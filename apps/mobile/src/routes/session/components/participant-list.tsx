@@ -1,0 +1,71 @@
+import { LIMITS, type Participant } from '@group-music/protocol';
+import { View } from 'react-native';
+import { Avatar } from '@/components/avatar';
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/row';
+import { SectionLabel } from '@/components/section-label';
+import { Text } from '@/components/text';
+import { count } from '@/components/wording';
+import { useSessionView } from '@/stores/session';
+import { personColor } from '@/theme/person-color';
+
+interface Props {
+  selfId: string;
+  /** Given for the host only. */
+  onRemove?: (participant: Participant) => void;
+}
+
+export function ParticipantList({ selfId, onRemove }: Props) {
+  const participants = useSessionView((view) => view.participants);
+  return (
+    <>
+      <SectionLabel>{`Here (${participants.length} of ${LIMITS.participants})`}</SectionLabel>
+      <View role="list" className="gap-2">
+        {participants.map((person, index) => {
+          const { deviceId, name, connected } = person;
+          const isSelf = deviceId === selfId;
+          const facts = [
+            index === 0 && 'Host',
+            isSelf && 'You',
+            person.sharesLibrary
+              ? count(person.trackCount, 'song')
+              : 'Not sharing',
+          ];
+          return (
+            <View key={deviceId} role="listitem">
+              <Row
+                title={name}
+                subtitle={facts.filter(Boolean).join(' · ')}
+                leading={
+                  <View className={connected ? 'opacity-100' : 'opacity-40'}>
+                    <Avatar
+                      name={name}
+                      color={personColor(deviceId, participants)}
+                    />
+                  </View>
+                }
+                accessory={
+                  !connected && (
+                    <Text variant="label" tone="warning">
+                      Away
+                    </Text>
+                  )
+                }
+                actions={
+                  onRemove &&
+                  !isSelf && (
+                    <IconButton
+                      icon="account-remove-outline"
+                      label={`Remove ${name}`}
+                      onPress={() => onRemove(person)}
+                    />
+                  )
+                }
+              />
+            </View>
+          );
+        })}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,64 @@
+import { useRouter, useSegments } from 'expo-router';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import { Spinner } from '@/components/spinner';
+import { Text } from '@/components/text';
+import { sessionName } from '@/components/wording';
+import { useHostSession, useSessionView } from '@/stores/session';
+import { showSessionSheet } from '@/stores/session-sheet';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
+import { TABS } from '../tabs';
+
+/** "Reconnecting…" takes the place of the session's name, so no row moves when the network flickers. */
+export function SessionHeader() {
+  const router = useRouter();
+  const segments: readonly string[] = useSegments();
+  const isHost = useHostSession() !== null;
+  const hostName = useSessionView((view) => view.participants[0]?.name ?? '');
+  const people = useSessionView((view) => view.participants.length);
+  const isReconnecting = useSessionView(
+    (view) => view.status === 'reconnecting',
+  );
+  const name = isHost ? 'You’re hosting' : sessionName(hostName);
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <Text
+          aria-live="polite"
+          variant="label"
+          tone={isReconnecting ? 'warning' : 'muted'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
+          {isReconnecting ? 'Reconnecting…' : name}
+        </Text>
+        <Text role="heading" variant="title" numberOfLines={1}>
+          {TABS.find((tab) => segments.includes(tab.name))?.title ?? ' '}
+        </Text>
+      </View>
+      <IconButton
+        icon="folder-music"
+        label="Your music"
+        tone="outlined"
+        onPress={() => router.push('/music')}
+      />
+      <Pressable
+        role="button"
+        aria-label={`Participants: ${people}`}
+        onPress={() => showSessionSheet('participants')}
+        className={`h-11 flex-row items-center gap-2 rounded-[22px] border border-border px-3.5 active:opacity-60 ${isReconnecting ? 'bg-warning-soft' : 'bg-surface'}`}
+      >
+        {isReconnecting ? (
+          <Spinner label="Reconnecting" />
+        ) : (
+          <Icon name="account-multiple" color="accent-text" />
+        )}
+        <Text variant="figure" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {people}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Pressable, View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Toasts } from '@/components/toasts';
+import { useIsKeyboardOpen } from '@/hooks/use-is-keyboard-open';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
+import { TABS } from '../tabs';
+
+/** A floating pill, with the toasts above it. It gives its room to the keyboard. */
+export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
+  const isKeyboardOpen = useIsKeyboardOpen();
+  if (isKeyboardOpen) return <Toasts />;
+
+  return (
+    <View className="-mt-8 pb-3">
+      <Toasts />
+      <View
+        role="tablist"
+        className="mx-4 flex-row rounded-[32px] border border-outline bg-surface p-1"
+      >
+        {state.routes.map((route, index) => {
+          const tab = TABS.find(({ name }) => name === route.name);
+          if (!tab) return null;
+          const isSelected = index === state.index;
+          return (
+            <Pressable
+              key={route.key}
+              role="tab"
+              aria-label={tab.title}
+              aria-selected={isSelected}
+              onPress={() => navigateToTab(route.key)}
+              className={`min-h-13 flex-1 items-center justify-center rounded-[28px] active:opacity-60 ${isSelected ? 'bg-accent-soft' : ''}`}
+            >
+              <Icon
+                name={tab.icon}
+                color={isSelected ? 'accent-text' : 'muted'}
+              />
+              <Text
+                variant="control"
+                tone={isSelected ? 'accent' : 'muted'}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
+                {tab.title}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

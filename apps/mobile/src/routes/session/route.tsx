@@ -1,0 +1,31 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { View } from 'react-native';
+import { MediaDeniedBanner } from '@/components/access-banners';
+import { Page } from '@/components/page';
+import { SessionHeader } from './components/session-header';
+import { SessionSheets } from './components/session-sheets';
+import { TabBar } from './components/tab-bar';
+import { TABS } from './tabs';
+
+export function SessionRoute() {
+  return (
+    <Page>
+      <View className="gap-3 px-4 py-3">
+        <SessionHeader />
+        <MediaDeniedBanner />
+      </View>
+      <Tabs
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{
+          headerShown: false,
+          sceneStyle: { backgroundColor: 'transparent' },
+        }}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      <SessionSheets />
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import type { SharedLibrary } from '@group-music/session';
+import { boolean } from 'yup';
+import { create } from 'zustand';
+import { deviceMusic } from '@/platform/device-music';
+import type { ImportKind, MusicState } from '@/platform/ports';
+import { storedRecord } from '@/platform/stored-record';
+import { toastFailure } from './toasts';
+
+export type { ImportKind };
+
+const sharingRecord = storedRecord({
+  key: 'sharing',
+  version: 1,
+  schema: boolean().required(),
+  initial: true,
+});
+
+interface Music extends MusicState {
+  /** The share switch. It is off until the stored choice is known. */
+  readonly wantsToShare: boolean;
+}
+
+export const useMusic = create<Music>(() => ({
+  ...deviceMusic.state(),
+  wantsToShare: false,
+}));
+deviceMusic.subscribe(() => useMusic.setState(deviceMusic.state()));
+
+export const IMPORT_KINDS = deviceMusic.importKinds;
+
+/** Without media access, only songs that the person imported are left to share. */
+export function canShare({ access, library }: Music): boolean {
+  return access !== 'denied' || library.entries.length > 0;
+}
+
+export function sharedLibrary(music: Music): SharedLibrary | null {
+  return music.wantsToShare && canShare(music) ? music.library : null;
+}
+
+export async function loadSharing(): Promise<void> {
+  const stored = await sharingRecord.read();
+  useMusic.setState({ wantsToShare: stored.ok && stored.value });
+}
+
+export async function setSharing(wantsToShare: boolean): Promise<void> {
+  useMusic.setState({ wantsToShare });
+  toastFailure(await sharingRecord.update(() => wantsToShare));
+}
+
+export async function loadMusic(): Promise<void> {
+  toastFailure(await deviceMusic.load());
+}
+
+export async function askForMusicAccess(): Promise<void> {
+  if (useMusic.getState().access === 'unasked') {
+    await deviceMusic.requestAccess();
+  }
+}
+
+export async function importSongs(kind: ImportKind): Promise<void> {
+  toastFailure(await deviceMusic.importSongs(kind));
+}
+
+export async function removeImported(
+  assetIds: readonly string[],
+): Promise<void> {
+  toastFailure(await deviceMusic.removeImported(assetIds));
+}

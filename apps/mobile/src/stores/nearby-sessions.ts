@@ -1,0 +1,79 @@
+import {
+  type Address,
+  type Cancel,
+  type Clock,
+  formatAddress,
+  type Result,
+  type SessionSummary,
+} from '@group-music/protocol';
+import type { SessionDirectory } from '@group-music/session';
+
+const POLL_MS = 2_000;
+
+export interface NearbySession extends SessionSummary {
+  readonly address: Address;
+}
+
+interface Sources {
+  readonly directory: Pick<SessionDirectory, 'browse'>;
+  readonly lookUp: (
+    address: Address,
+  ) => Promise<Result<SessionSummary, string>>;
+  readonly clock: Clock;
+}
+
+/**
+ * Reports the listed sessions whose hosts answer, in the order found, so that a new one moves no row.
+ * Each host is asked on its own schedule: a stale listing delays nobody.
+ */
+export function watchNearbySessions(
+  { directory, lookUp, clock }: Sources,
+  report: (sessions: readonly NearbySession[]) => void,
+): Cancel {
+  const polls = new Map<string, Cancel>();
+  const answers = new Map<string, NearbySession>();
+
+  function show(key: string, session: NearbySession | null) {
+    if (session) answers.set(key, session);
+    else answers.delete(key);
+    // A stale listing can point at the address of a newer session.
+    const byId = new Map([...answers.values()].map((s) => [s.sessionId, s]));
+    report([...byId.values()]);
+  }
+
+  function poll(key: string, address: Address): Cancel {
+    let isStopped = false;
+    let cancelWait: Cancel | undefined;
+    async function ask() {
+      const summary = await lookUp(address);
+      if (isStopped) return;
+      show(key, summary.ok ? { ...summary.value, address } : null);
+      cancelWait = clock.after(POLL_MS, ask);
+    }
+    void ask();
+    return () => {
+      isStopped = true;
+      cancelWait?.();
+    };
+  }
+
+  const stopBrowsing = directory.browse((listings) => {
+    const listed = new Map(
+      listings.map(({ address }) => [formatAddress(address), address]),
+    );
+    for (const [key, stop] of polls) {
+      if (listed.has(key)) continue;
+      stop();
+      polls.delete(key);
+      show(key, null);
+    }
+    for (const [key, address] of listed) {
+      if (!polls.has(key)) polls.set(key, poll(key, address));
+    }
+  });
+
+  return () => {
+    stopBrowsing();
+    for (const stop of polls.values()) stop();
+  };
+}
