@@ -38,8 +38,10 @@ export async function runCommand(findWebRoot: FindWebRoot): Promise<void> {
     process.exitCode = 2;
   } else if (flags.value.command === 'help') {
     console.log(USAGE);
-  } else if (flags.value.command === 'serve') {
-    const outcome = await serve(flags.value, findWebRoot);
+  } else {
+    const outcome = await (flags.value.command === 'serve'
+      ? serve(flags.value, findWebRoot)
+      : (await import('./guest/run-guest.ts')).runGuest(flags.value));
     if (outcome.ok) return;
     console.error(outcome.error);
     process.exitCode = 1;

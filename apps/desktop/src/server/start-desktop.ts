@@ -1,5 +1,11 @@
 import { createServer } from 'node:http';
-import { attemptAsync, fail, ok, type Result } from '@group-music/protocol';
+import {
+  attempt,
+  attemptAsync,
+  fail,
+  ok,
+  type Result,
+} from '@group-music/protocol';
 import { createSoundCloudRoutes } from '../soundcloud/routes.ts';
 import { hasLocalHost, isFromOwnPage, isFromThisComputer } from './guards.ts';
 import type { PortOptions } from './lend-port.ts';
@@ -35,6 +41,9 @@ function explainBindFailure(error: Error, port: number): string {
 export async function startDesktop(
   options: DesktopOptions,
 ): Promise<Result<Desktop, string>> {
+  const soundCloud = attempt(() => createSoundCloudRoutes(options.env));
+  if (!soundCloud.ok) return fail(soundCloud.error.message);
+
   const server = createServer({
     headersTimeout: IDLE_CONNECTION_MS,
     requestTimeout: IDLE_CONNECTION_MS,
@@ -47,7 +56,6 @@ export async function startDesktop(
   const loading = attemptAsync(async () =>
     loadSite(await options.findWebRoot()),
   );
-  const serveSoundCloud = createSoundCloudRoutes(options.env);
   server.on('request', async (request, response) => {
     response.setHeader('X-Content-Type-Options', 'nosniff');
     response.setHeader('Cross-Origin-Resource-Policy', 'same-origin');
@@ -61,7 +69,7 @@ export async function startDesktop(
       const site = await loading;
       if (site.ok) serveSite(site.value, request, response);
     } else if (isFromOwnPage(request) && isFromThisComputer(request)) {
-      serveSoundCloud(request, response);
+      soundCloud.value(request, response);
     } else {
       sendText(response, 403, 'Only the app on this computer may use its key.');
     }

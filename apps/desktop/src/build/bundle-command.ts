@@ -1,0 +1,21 @@
+import { join } from 'node:path';
+import { build } from 'esbuild';
+
+/** Writes `group-music.mjs`, which needs no dependencies and serves the `web` folder beside it. */
+export async function bundleCommand(folder: string): Promise<void> {
+  await build({
+    entryPoints: [join(import.meta.dirname, '../release-main.ts')],
+    outfile: join(folder, 'group-music.mjs'),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    logLevel: 'error',
+    // The CommonJS dependencies in the bundle still `require` Node's own modules.
+    banner: {
+      js: `#!/usr/bin/env node
+import { createRequire } from 'node:module';
+const require = createRequire(import.meta.url);`,
+    },
+  });
+}
