@@ -1,0 +1,3 @@
+export { createCatalog } from './catalog.ts';
+export { type Availability, copyToAdd } from './copy-to-add.ts';
+export type * from './types.ts';

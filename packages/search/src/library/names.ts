@@ -1,0 +1,191 @@
+import { packUints, type Uints, uints } from '../collections.ts';
+import type { Work } from '../slices.ts';
+import { fold } from '../text/fold.ts';
+import { joinKeys, type Key, NO_KEY, wordKey } from '../text/keys.ts';
+import { cutCredit, cutTitle, isVersionNote } from '../text/tags.ts';
+import {
+  AND,
+  FEATURING,
+  isPlain,
+  nameWords,
+  otherSpellings,
+  plainWords,
+  splitWords,
+} from '../text/words.ts';
+import { buildVocabulary, type Vocabulary } from './vocabulary.ts';
+
+/** A token is a word's number, shifted left past these two flags. */
+export const FLAG_BITS = 2;
+/** A name can be said to start at this word: the first, or a guest's, or the one after "The". */
+export const OPENS = 1;
+/** A name can be said to end at this word: the last, or the last before a note or a guest. */
+export const CLOSES = 2;
+/** The empty word, which ends each spelling of a name and matches nothing. */
+export const STOP = 0;
+
+/** Each distinct title, credit and album name of a library, as tokens. */
+export interface Names {
+  readonly vocabulary: Vocabulary;
+  readonly tokens: Uints;
+  /** Name `n` has the tokens from `starts[n]` up to `starts[n + 1]`. */
+  readonly starts: Uints;
+  /** The words for "and", which a query may leave out. */
+  readonly connectors: readonly number[];
+}
+
+export interface Name {
+  readonly number: number;
+  readonly text: string;
+  readonly key: Key;
+  /** Of a title: it names a live take, a remix or the like. */
+  readonly isVersion: boolean;
+  /** Of a credit with several artists: each of them, the lead first. */
+  readonly parts?: readonly Name[] | undefined;
+}
+
+export const NO_NAME: Name = {
+  number: 0,
+  text: '',
+  key: NO_KEY,
+  isVersion: false,
+  parts: [],
+};
+
+export function artistsOf(credit: Name): readonly Name[] {
+  return credit.parts ?? [credit];
+}
+
+/** Reads each distinct tag once, however many tracks carry it. */
+export class NameReader {
+  private readonly words = new Map([['', STOP]]);
+  private readonly wordKeys = [NO_KEY];
+  private readonly tokens: number[] = [];
+  private readonly starts = [0, 0];
+  private readonly titles = new Map([['', NO_NAME]]);
+  private readonly credits = new Map([['', NO_NAME]]);
+
+  /** Reads a song's title or an album's name. */
+  title(text: string): Name {
+    let name = this.titles.get(text);
+    if (!name) {
+      const pieces = cutTitle(text);
+      const note = pieces[1];
+      const key = this.write(pieces, false);
+      name = this.finish(text, key, note !== undefined && isVersionNote(note));
+      this.titles.set(text, name);
+    }
+    return name;
+  }
+
+  credit(text: string): Name {
+    let name = this.credits.get(text);
+    if (!name) {
+      const pieces = cutCredit(text);
+      name =
+        pieces.length === 1
+          ? this.finish(text.trim(), this.write(pieces, true), false)
+          : this.sharedCredit(text, pieces);
+      if (name.key === NO_KEY) name = NO_NAME;
+      this.credits.set(text, name);
+    }
+    return name;
+  }
+
+  *build(): Work<Names> {
+    const { vocabulary, numbers } = yield* buildVocabulary(this.words);
+    const unsorted = this.tokens;
+    const tokens = uints(unsorted.length, vocabulary.size << FLAG_BITS);
+    for (let i = 0; i < unsorted.length; i++) {
+      const token = unsorted[i] ?? 0;
+      const word = numbers[token >> FLAG_BITS] ?? 0;
+      tokens[i] = (word << FLAG_BITS) | (token & (OPENS | CLOSES));
+      if (i % 4096 === 0) yield;
+    }
+    const starts = packUints(this.starts, tokens.length);
+    const connectors = AND.flatMap((word) => vocabulary.find(word) ?? []);
+    return { vocabulary, tokens, starts, connectors };
+  }
+
+  /** Its key comes from the artists alone, so "A feat. B" and "A; B" are one credit. */
+  private sharedCredit(text: string, pieces: readonly string[]): Name {
+    const parts = pieces
+      .filter((_, index) => index % 2 === 0)
+      .flatMap((piece) => artistsOf(this.credit(piece)));
+    const keys = parts.map((part) => part.key);
+    this.write(pieces, true);
+    const key = keys.length > 0 ? keys.reduce(joinKeys) : NO_KEY;
+    return this.finish(text.trim(), key, false, parts);
+  }
+
+  private finish(
+    text: string,
+    key: Key,
+    isVersion: boolean,
+    parts?: Name[],
+  ): Name {
+    const number = this.starts.push(this.tokens.length) - 2;
+    return { number, text, key, isVersion, parts };
+  }
+
+  /** Writes every spelling of a tag whose even pieces are names, and returns the key of the first. */
+  private write(pieces: readonly string[], isCredit: boolean): Key {
+    const first = pieces[0] ?? '';
+    if (pieces.length === 1 && isPlain(first)) {
+      return this.writeSpelling([plainWords(first)], isCredit);
+    }
+    const folded = pieces.map(fold);
+    const words = folded.map(pieceWords);
+    const key = this.writeSpelling(words, isCredit);
+    const others = folded.map((text, i) =>
+      otherSpellings(pieces[i] ?? '', text),
+    );
+    for (let n = 0; others.some((spellings) => n < spellings.length); n++) {
+      const respelled = words.map((usual, i) => {
+        const other = others[i]?.[n];
+        return other === undefined ? usual : pieceWords(other, i);
+      });
+      this.writeSpelling(respelled, isCredit);
+    }
+    return key;
+  }
+
+  private writeSpelling(pieces: readonly string[][], isCredit: boolean): Key {
+    const tokens = this.tokens;
+    let key = NO_KEY;
+    for (let piece = 0; piece < pieces.length; piece++) {
+      const words = pieces[piece] ?? [];
+      const isName = piece % 2 === 0;
+      const lastOpening = isCredit && words[0] === 'the' ? 1 : 0;
+      const closes = isName || piece === pieces.length - 1;
+      for (let i = 0; i < words.length; i++) {
+        const word = this.number(words[i] ?? '');
+        let token = word << FLAG_BITS;
+        if (isName && i <= lastOpening) token |= OPENS;
+        if (closes && i === words.length - 1) token |= CLOSES;
+        tokens.push(token);
+        const next = this.wordKeys[word] ?? NO_KEY;
+        key = key === NO_KEY ? next : joinKeys(key, next);
+      }
+    }
+    tokens.push(STOP);
+    return key;
+  }
+
+  private number(word: string): number {
+    let number = this.words.get(word);
+    if (number === undefined) {
+      number = this.wordKeys.push(wordKey(SAME_WORD.get(word) ?? word)) - 1;
+      this.words.set(word, number);
+    }
+    return number;
+  }
+}
+
+const SAME_WORD = new Map([
+  ['+', 'and'],
+  ...FEATURING.map((word) => [word, 'feat'] as const),
+]);
+
+function pieceWords(folded: string, piece: number): string[] {
+  return piece % 2 === 0 ? nameWords(folded) : splitWords(folded);
+}

@@ -1,0 +1,70 @@
+import { compareText } from '../collections.ts';
+import { TYPED_ACCENT } from '../library/standing.ts';
+import { keyAt, type Member, type Place, slotAt } from '../merge/member.ts';
+import type { Group } from '../types.ts';
+
+export interface Hit extends Place {
+  readonly points: number;
+  /** Orders hits of equal points: see `standing.ts`. */
+  readonly detail: number;
+}
+
+/** Below any score, and still a small integer, which interpreters compare fastest. */
+const NO_FLOOR = -(1 << 30);
+
+/** Keeps the best hit of each of the best `limit` songs, artists or albums. */
+export class BestHits {
+  /** A hit below these cannot make the list, so hot loops need not offer it. */
+  floorPoints = NO_FLOOR;
+  floorDetail = 0;
+  /** How many match, kept by the caller. */
+  total = 0;
+
+  private readonly group: Group;
+  private readonly limit: number;
+  private readonly hasTypedAccent: ((place: Place) => boolean) | undefined;
+  private hits: Hit[] = [];
+
+  constructor(
+    group: Group,
+    limit: number,
+    hasTypedAccent: ((place: Place) => boolean) | undefined,
+  ) {
+    this.group = group;
+    this.limit = limit;
+    this.hasTypedAccent = hasTypedAccent;
+  }
+
+  offer(member: Member, row: number, points: number, detail: number): void {
+    if (points < this.floorPoints) return;
+    if (points === this.floorPoints && detail < this.floorDetail) return;
+    const accent = this.hasTypedAccent?.({ member, row }) ? TYPED_ACCENT : 0;
+    const hit = { member, row, points, detail: detail | accent };
+    if (this.hits.push(hit) > this.limit * 2) this.best();
+  }
+
+  /** Best first. */
+  best(): readonly Hit[] {
+    const group = this.group;
+    this.hits.sort(
+      (a, b) =>
+        b.points - a.points ||
+        b.detail - a.detail ||
+        keyAt(group, a) - keyAt(group, b) ||
+        compareText(a.member.ownerId, b.member.ownerId) ||
+        a.row - b.row,
+    );
+    const slots = new Set<number>();
+    const kept: Hit[] = [];
+    for (const hit of this.hits) {
+      if (slots.add(slotAt(group, hit)).size > kept.length) kept.push(hit);
+      if (kept.length < this.limit) continue;
+      this.floorPoints = hit.points;
+      // The accent is checked only once a hit is offered, so the floor must leave room for it.
+      this.floorDetail = hit.detail - (this.hasTypedAccent ? TYPED_ACCENT : 0);
+      break;
+    }
+    this.hits = kept;
+    return kept;
+  }
+}

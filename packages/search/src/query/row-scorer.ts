@@ -1,0 +1,139 @@
+import { CLOSES, FLAG_BITS, type Names, OPENS } from '../library/names.ts';
+import type { Shelf } from '../library/shelf.ts';
+import type { Join } from './joins.ts';
+import type { TermLookup } from './lookup.ts';
+import {
+  GRADE,
+  GRADE_BITS,
+  GRADE_MASK,
+  isWhole,
+  MISSING_TERM,
+  runPoints,
+  TERM_POINTS,
+} from './points.ts';
+
+/**
+ * Scores one library's rows by cutting the query into runs, taking the longest at each point.
+ * It is called thousands of times for a keystroke, so it answers in fields and allocates nothing.
+ */
+export class RowScorer {
+  /** Of the last row that matched. */
+  points = 0;
+  openings = 0;
+  typos = 0;
+
+  private readonly names: Names;
+  private readonly lookups: readonly TermLookup[];
+  private runEnd = 0;
+  private runPoints = 0;
+  private runTypos = 0;
+  private joinEnd = 0;
+
+  constructor(names: Names, lookups: readonly TermLookup[]) {
+    this.names = names;
+    this.lookups = lookups;
+  }
+
+  /** False when the row lacks a term. */
+  score({ names, width }: Shelf, row: number): boolean {
+    const { tokens, starts } = this.names;
+    const lookups = this.lookups;
+    this.points = this.openings = this.typos = 0;
+    let term = 0;
+    for (let lookup = lookups[0]; lookup; lookup = lookups[term]) {
+      const { codes, join } = lookup;
+      let end = term;
+      let points = MISSING_TERM;
+      let typos = 0;
+      let opens = 0;
+      for (let field = 0; field < width; field++) {
+        const name = names[row * width + field] ?? 0;
+        const stop = (starts[name + 1] ?? 0) - 1;
+        for (let at = starts[name] ?? 0; at < stop; at++) {
+          const token = tokens[at] ?? 0;
+          const word = token >> FLAG_BITS;
+          if (codes[word] === 0 && !join?.steps.has(word)) continue;
+          if (!this.run(term, at, field)) continue;
+          const gain =
+            end === term
+              ? 1
+              : typos - this.runTypos ||
+                this.runEnd - end ||
+                this.runPoints - points ||
+                (token & OPENS) - opens;
+          if (gain <= 0) continue;
+          end = this.runEnd;
+          points = this.runPoints;
+          typos = this.runTypos;
+          opens = token & OPENS;
+        }
+      }
+      if (end === term && !lookup.term.isOptional) return false;
+      this.points += points;
+      this.openings += opens;
+      this.typos += typos;
+      term = Math.max(end, term + 1);
+    }
+    return true;
+  }
+
+  /** Matches as many terms as it can, from one term and one token on. */
+  private run(firstTerm: number, firstToken: number, field: number): boolean {
+    const { tokens, connectors } = this.names;
+    const lookups = this.lookups;
+    let term = firstTerm;
+    let at = firstToken;
+    let last = firstToken;
+    let points = 0;
+    let typos = 0;
+    let isWholeWords = true;
+    for (let lookup = lookups[term]; lookup; lookup = lookups[term]) {
+      const word = (tokens[at] ?? 0) >> FLAG_BITS;
+      const code = lookup.codes[word] ?? 0;
+      let grade = code & GRADE_MASK;
+      let count = 1 + (code >> GRADE_BITS);
+      if (grade < GRADE.inside && lookup.join) {
+        const joined = this.followJoin(lookup.join, at);
+        if (joined !== 0) {
+          grade = joined;
+          count = 1;
+          at = this.joinEnd;
+          points--;
+        }
+      }
+      if (grade === 0) {
+        if (term === firstTerm) return false;
+        if (connectors.includes(word)) at++;
+        else break;
+        continue;
+      }
+      if (grade < GRADE.inside) typos++;
+      points += (TERM_POINTS[grade] ?? 0) * count - (count - 1);
+      isWholeWords &&= isWhole(grade);
+      term += count;
+      last = at++;
+    }
+    const edges =
+      ((tokens[firstToken] ?? 0) & OPENS) | ((tokens[last] ?? 0) & CLOSES);
+    this.runEnd = term;
+    this.runPoints = points + runPoints(field, edges, isWholeWords);
+    this.runTypos = typos;
+    return true;
+  }
+
+  /** The grade with which the words from a token on spell the term, or 0. */
+  private followJoin(first: Join, start: number): number {
+    const { tokens, connectors } = this.names;
+    let join = first;
+    for (let at = start; ; at++) {
+      const word = (tokens[at] ?? 0) >> FLAG_BITS;
+      if (word >= join.endings.from && word < join.endings.to) {
+        this.joinEnd = at;
+        return word === join.whole ? GRADE.word : GRADE.start;
+      }
+      const rest = join.steps.get(word);
+      if (rest) join = rest;
+      else if (at === start || !connectors.includes(word)) return 0;
+    }
+  }
+}

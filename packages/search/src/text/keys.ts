@@ -1,0 +1,41 @@
+/**
+ * Songs, artists and albums are told apart by a 52-bit hash of their folded words. It needs no
+ * shared table, and takes 8 bytes where the text would take 60.
+ */
+export type Key = number;
+
+/** The key of a name that has no words. */
+export const NO_KEY: Key = 0;
+
+const LOW = 2 ** 32;
+
+function toKey(high: number, low: number): Key {
+  return (high >>> 12) * LOW + ((low ^ (low >>> 15)) >>> 0);
+}
+
+export function wordKey(word: string): Key {
+  let high = 0x1b873593;
+  let low = 0x2545f491;
+  for (let i = 0; i < word.length; i++) {
+    const code = word.charCodeAt(i);
+    high = Math.imul(high ^ (high >>> 13) ^ code, 0x2c1b3c6d);
+    low = Math.imul(low ^ (low >>> 16) ^ code, 0x297a2d39);
+  }
+  return toKey(high, low);
+}
+
+/** The key of one thing followed by another. */
+export function joinKeys(first: Key, second: Key): Key {
+  const low = Math.imul(Math.imul(first, 0x2c1b3c6d) ^ second, 0x297a2d39);
+  const high = Math.imul(first / LOW, 0x1b873593) ^ (second / LOW) ^ first;
+  return toKey(Math.imul(high ^ (high >>> 16), 0x2545f491), low + 1);
+}
+
+export function keyToId(key: Key): string {
+  return key.toString(16);
+}
+
+/** Not a number, and so equal to no key, for anything that is not an id. */
+export function idToKey(id: string): Key {
+  return Number(`0x${id}`);
+}

@@ -1,0 +1,111 @@
+import { fold, isAscii, UNSPACED } from './fold.ts';
+
+const LETTER = '[\\p{L}\\p{N}\\p{M}]';
+const ASCII_WORD = /[a-z0-9]+|[&+]/g;
+/** A run of one kind of script, or a single symbol or emoji. */
+const WORD = new RegExp(
+  `[${UNSPACED}]+|(?:(?![${UNSPACED}])${LETTER})+|[&+]|(?![ -~])\\p{S}`,
+  'gu',
+);
+/** "Don't" is one word, but "L'amour" and "O'Connor" are two. */
+const CONTRACTION = /\b['`](?=(?:[stmd]|ll|re|ve)\b)/g;
+const ONLY_PLAIN_WORDS = /^[A-Za-z0-9]+(?:,? [A-Za-z0-9]+)*$/;
+
+const INNER_PUNCTUATION = /([a-z0-9])[^a-z0-9 ]+(?=[a-z0-9])/g;
+const INNER_BREAK = new RegExp(
+  `(${LETTER})[\\p{P}\\p{S}]+(?=${LETTER})|([${UNSPACED}])[\\s\\p{P}]+(?=[${UNSPACED}])`,
+  'gu',
+);
+
+export const SYMBOL_LETTERS: Readonly<Record<string, string>> = {
+  $: 's',
+  '!': 'i',
+  '@': 'a',
+  '€': 'e',
+  '£': 'l',
+  '¥': 'y',
+  '¢': 'c',
+  '†': 't',
+  '∆': 'a',
+  '△': 'a',
+  '▲': 'a',
+};
+/** "!" ends many a word, so it is a letter only inside one. */
+const SYMBOL_AS_LETTER =
+  /[a-z]!+(?=[a-z])|[a-z][$@€£¥¢†∆△▲]+|[$@€£¥¢†∆△▲]+(?=[a-z])/g;
+const HAS_SYMBOL = /[!$@€£¥¢†∆△▲]/;
+const HAS_LONG_SPELLING = /[äöüøåđ]|\u0308|\u030a/i;
+
+/** Words that mean the same. The first stands for them all in a name's key. */
+export const AND = ['and', '+', 'n'];
+export const FEATURING = ['feat', 'ft', 'featuring'];
+
+/** True for a text whose words need no more than lower-casing and splitting: most tags. */
+export function isPlain(text: string): boolean {
+  return ONLY_PLAIN_WORDS.test(text);
+}
+
+export function plainWords(text: string): string[] {
+  return text.toLowerCase().replaceAll(',', '').split(' ');
+}
+
+/** The words of folded text, without its punctuation. */
+export function splitWords(folded: string): string[] {
+  const text = folded.replace(CONTRACTION, '');
+  const words = text.match(isAscii(text) ? ASCII_WORD : WORD) ?? [];
+  return text.includes('&')
+    ? words.map((word) => (word === '&' ? 'and' : word))
+    : words;
+}
+
+/** Like `splitWords`, but a name such as "!!!" or "=" has its punctuation for words. */
+export function nameWords(folded: string): string[] {
+  const words = splitWords(folded);
+  return words.length > 0 ? words : (folded.match(/\S+/g) ?? []);
+}
+
+/** Reads "ke$ha" as "kesha". */
+export function symbolsAsLetters(folded: string): string {
+  if (!HAS_SYMBOL.test(folded)) return folded;
+  return folded.replace(SYMBOL_AS_LETTER, (found) =>
+    [...found].map((sign) => SYMBOL_LETTERS[sign] ?? sign).join(''),
+  );
+}
+
+/** Folds as people spell on a keyboard that lacks the letter: "Ärzte" as "aerzte". */
+export function foldLong(text: string): string {
+  return fold(
+    text
+      .normalize('NFD')
+      .replace(/([aou])\u0308/gi, '$1e')
+      .replace(/a\u030a/gi, 'aa')
+      .replace(/ø/gi, 'oe')
+      .replace(/đ/gi, 'dj'),
+  );
+}
+
+/** The other ways in which a name gets typed, folded: "acdc", "pink", "motoerhead". */
+export function otherSpellings(text: string, folded: string): string[] {
+  const joined = isAscii(folded)
+    ? folded.replace(CONTRACTION, '').replace(INNER_PUNCTUATION, '$1')
+    : folded.replace(INNER_BREAK, '$1$2');
+  const spelled = symbolsAsLetters(folded);
+  const spellings: string[] = [];
+  if (joined !== folded.replace(CONTRACTION, '')) spellings.push(joined);
+  if (spelled !== folded) spellings.push(spelled);
+  if (HAS_LONG_SPELLING.test(text)) spellings.push(foldLong(text));
+  return spellings;
+}
+
+/** Orders names A to Z, "The Cure" under C, with digits, symbols and other scripts after Z. */
+export function sortKey(name: string): string {
+  const words = isPlain(name)
+    ? plainWords(name)
+    : nameWords(symbolsAsLetters(fold(name)));
+  const key = words.join(' ').replace(/^the /, '');
+  return key >= 'a' && key < '{' ? key : `~${key}`;
+}
+
+export function letterOf(key: string): string {
+  return key.startsWith('~') ? '#' : key.charAt(0).toUpperCase();
+}
