@@ -3,12 +3,18 @@ import type { GuestSession, HostSession, Session } from '@group-music/session';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 import { startBackgroundTask } from './keep-alive/background-task';
-import { onForeground, onNetworkChange } from './phone-events';
+import {
+  onAppStateChange,
+  onForeground,
+  onNetworkChange,
+} from './phone-events';
 import type { KeepAlive } from './ports';
 
 const SCREEN_TAG = 'silent-host';
 
 type Hold = () => Cancel;
+
+const isInBackground = () => AppState.currentState === 'background';
 
 function keepScreenOn(): Cancel {
   void attemptAsync(() => activateKeepAwakeAsync(SCREEN_TAG));
@@ -44,17 +50,6 @@ function whileSilent(host: HostSession, hold: Hold): Cancel {
   return holdWhile(isSilent, (listener) => host.subscribe(listener), hold);
 }
 
-function whileInBackground(hold: Hold): Cancel {
-  return holdWhile(
-    () => AppState.currentState === 'background',
-    (listener) => {
-      const subscription = AppState.addEventListener('change', listener);
-      return () => subscription.remove();
-    },
-    hold,
-  );
-}
-
 function finishUploads(guest: GuestSession): Cancel {
   const stop = startBackgroundTask('Sending your songs');
   void guest.uploadsDone().then(stop);
@@ -63,12 +58,17 @@ function finishUploads(guest: GuestSession): Cancel {
 
 function keepRunning(session: Session): Cancel {
   if (Platform.OS === 'android') {
-    return startBackgroundTask(
-      session.role === 'host' ? 'Hosting a session' : 'In a session',
-    );
+    const text = session.role === 'host' ? 'Hosting a session' : 'In a session';
+    // Android refuses to start the service from the background, so it waits for the app to be seen.
+    let wasSeen = false;
+    const isDue = () => {
+      wasSeen ||= !isInBackground();
+      return wasSeen;
+    };
+    return holdWhile(isDue, onAppStateChange, () => startBackgroundTask(text));
   }
   // iOS lets an app run only while it makes sound, so a host's task bridges the wait for a song.
-  return whileInBackground(() =>
+  return holdWhile(isInBackground, onAppStateChange, () =>
     session.role === 'host'
       ? whileSilent(session, () => startBackgroundTask('Waiting for a song'))
       : finishUploads(session),

@@ -2,6 +2,7 @@ import { attemptAsync } from '@group-music/protocol';
 import { AppState } from 'react-native';
 import { localNetworkModule } from '../../modules/local-network';
 import { SERVICE_NAME } from './directory/service';
+import { onAppStateChange } from './phone-events';
 import type { LocalNetwork } from './ports';
 
 async function probe(): Promise<boolean> {
@@ -13,9 +14,9 @@ async function probe(): Promise<boolean> {
 
 function dialogClosed(): Promise<void> {
   return new Promise((resolve) => {
-    const subscription = AppState.addEventListener('change', (state) => {
+    const cancel = onAppStateChange((state) => {
       if (state !== 'active') return;
-      subscription.remove();
+      cancel();
       resolve();
     });
   });

@@ -1,17 +1,23 @@
 import type { Cancel } from '@group-music/protocol';
 import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+export function onAppStateChange(
+  listener: (state: AppStateStatus) => void,
+): Cancel {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
 
 /** Calls back on a return from the background, but not when a system dialog closes. */
 export function onForeground(listener: () => void): Cancel {
   let wasAway = AppState.currentState === 'background';
-  const subscription = AppState.addEventListener('change', (state) => {
+  return onAppStateChange((state) => {
     if (state === 'background') wasAway = true;
     if (state !== 'active' || !wasAway) return;
     wasAway = false;
     listener();
   });
-  return () => subscription.remove();
 }
 
 export function onNetworkChange(listener: () => void): Cancel {

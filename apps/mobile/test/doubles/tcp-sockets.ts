@@ -6,6 +6,7 @@ import { DeviceEventEmitter } from 'react-native';
 const isIos = process.env.EXPO_OS === 'ios';
 const servers = new Map();
 const clients = new Map();
+const freeingPorts = new Set();
 let nextClientId = 5000;
 let nextFreePort = 40_000;
 
@@ -36,8 +37,8 @@ export const tcp = {
   },
   reset() {
     tcp.suspend();
-    for (const client of clients.values()) client.socket.destroy();
-    for (const held of [servers, clients, tcp.takenPorts]) held.clear();
+    for (const id of clients.keys()) TcpSockets.destroy(id);
+    for (const held of [servers, freeingPorts, tcp.takenPorts]) held.clear();
     Object.assign(tcp, { crashes: [], errorCount: 0 });
   },
 };
@@ -74,7 +75,7 @@ export const TcpSockets = {
   removeListeners() {},
   listen(id, options) {
     const port = options.port || nextFreePort++;
-    if (tcp.takenPorts.has(port) || serverOn(port))
+    if (tcp.takenPorts.has(port) || freeingPorts.has(port) || serverOn(port))
       return fail(id, 'Address already in use');
     const socket = createServer({ allowHalfOpen: true }, (client) =>
       accept(id, client),
@@ -93,8 +94,8 @@ export const TcpSockets = {
     if (!server) return;
     server.socket.close();
     servers.delete(id);
-    tcp.takenPorts.add(server.port);
-    setImmediate(() => tcp.takenPorts.delete(server.port));
+    freeingPorts.add(server.port);
+    setImmediate(() => freeingPorts.delete(server.port));
   },
   setNoDelay(id, hasNoDelay) {
     Object.assign(find(clients, id) ?? {}, { hasNoDelay });

@@ -6,6 +6,7 @@ import { disk } from '../doubles/expo-file-system';
 import { network } from '../doubles/expo-network';
 import { localModule } from '../doubles/local-network-module';
 import { TcpSockets, tcp } from '../doubles/tcp-sockets';
+import { PhoneWebSocket } from '../doubles/web-socket';
 import { mdns, RNZeroconf } from '../doubles/zeroconf';
 
 jest.mock('../../modules/local-network', () =>
@@ -13,6 +14,8 @@ jest.mock('../../modules/local-network', () =>
 );
 
 Object.assign(NativeModules, { RNBackgroundActions, RNZeroconf, TcpSockets });
+
+globalThis.WebSocket = PhoneWebSocket;
 
 function resetDoubles() {
   for (const double of [

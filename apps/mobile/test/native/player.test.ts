@@ -1,0 +1,287 @@
+import * as fc from 'fast-check';
+import { Platform } from 'react-native';
+import { createPlayer } from '@/platform/player';
+import { itemFor, playerContract } from '../contracts/player';
+import { settle } from '../contracts/until';
+import { speaker } from '../doubles/expo-audio';
+import { disk } from '../doubles/expo-file-system';
+
+const isIos = Platform.OS === 'ios';
+const ended = (id, nextId) => ({ type: 'ended', id, nextId });
+
+function song(id) {
+  const uri = `file:///app/cache/${id}.mp3`;
+  disk.put(uri, [1]);
+  return itemFor(id, uri);
+}
+
+function watchedPlayer() {
+  const player = createPlayer();
+  const events = [];
+  player.subscribe((event) => events.push(event));
+  const outcomes = () => events.filter(({ type }) => type !== 'status');
+  return { player, events, outcomes };
+}
+
+async function playing(current, next) {
+  const watched = watchedPlayer();
+  watched.player.start(current, 0);
+  if (next) watched.player.setNext(next);
+  await settle();
+  speaker.playFor(170);
+  await settle();
+  return watched;
+}
+
+async function waitOut(ms) {
+  await settle();
+  jest.advanceTimersByTime(ms);
+  await settle();
+}
+
+// Timers stand still unless a test moves them, as on a locked Android phone.
+beforeEach(() => jest.useFakeTimers());
+
+playerContract({ test, expect }, () => {
+  const { player, events } = watchedPlayer();
+  return {
+    song,
+    brokenSong: (id) => itemFor(id, 'file:///app/cache/missing.mp3'),
+    cover: () => 'file:///app/cache/cover.jpg',
+    call(method, ...args) {
+      const count = events.length;
+      player[method](...args);
+      expect(events).toHaveLength(count);
+    },
+    events: () => settle().then(() => events),
+    sounding: () => speaker.sounding,
+    positionMs: () => speaker.playlist.position * 1000,
+    lockScreen: () => speaker.lockScreen?.metadata ?? null,
+    playOn: () => speaker.playFor(0.5),
+    finishSong: speaker.finishSong,
+    press: speaker.press,
+    waitOut,
+  };
+});
+
+test('takes the lock screen and the background audio mode before any song', () => {
+  createPlayer();
+  expect(speaker.lockScreen.options.showNextTrack).toBe(true);
+  expect(speaker.mode).toEqual({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: 'doNotMixPersistent',
+  });
+});
+
+test('knows which formats this phone cannot play', () => {
+  const { supports } = createPlayer();
+  const formats = ['mp3', 'm4a', 'aac', 'flac', 'ogg', 'opus', 'wav', 'aiff'];
+  expect(formats.filter((it) => !supports(it))).toEqual(
+    isIos ? ['ogg', 'opus'] : ['aiff'],
+  );
+});
+
+test('a cover that Android cannot load does not cost the title', async () => {
+  await playing({ ...song('a'), artworkUri: 'content://media/1' });
+  expect(speaker.lockScreen.metadata).toEqual({
+    title: 'Title a',
+    artist: 'Artist a',
+    albumTitle: 'Album',
+  });
+});
+
+describe.each([1, 2, 3, 4])(
+  'when the song ends just before native call %i',
+  (nth) => {
+    async function race(command) {
+      const watched = await playing(song('a'), song('b'));
+      let calls = 0;
+      speaker.beforeCall = () => ++calls === nth && speaker.finishSong();
+      command(watched.player);
+      speaker.beforeCall = null;
+      if (calls < nth) speaker.finishSong();
+      await settle();
+      return watched.outcomes();
+    }
+
+    test('of a swap, the new leader plays', async () => {
+      expect(await race((player) => player.setNext(song('c')))).toEqual([
+        ended('a', 'c'),
+      ]);
+      expect(speaker.sounding).toBe(song('c').uri);
+    });
+
+    test('of dropping the successor, nothing plays', async () => {
+      expect(await race((player) => player.setNext(null))).toEqual([
+        ended('a', null),
+      ]);
+      expect(speaker.sounding).toBeNull();
+    });
+  },
+);
+
+test('a skip that meets the end of the song moves on by one', async () => {
+  const { player, outcomes } = await playing(song('a'), song('b'));
+  speaker.finishSong();
+  player.start(song('b'), 0);
+  player.setNext(song('c'));
+  await settle();
+  expect(speaker.sounding).toBe(song('b').uri);
+  expect(outcomes()).toEqual([]);
+});
+
+test('the late end of one song does not end the next', async () => {
+  const { player, outcomes } = await playing(song('a'));
+  speaker.finishSong();
+  player.start(song('b'), 0);
+  await settle();
+  expect(speaker.sounding).toBe(song('b').uri);
+  expect(outcomes()).toEqual([]);
+});
+
+test('a successor that comes just after the end still plays', async () => {
+  const { player, outcomes } = await playing(song('a'));
+  speaker.finishSong();
+  player.setNext(song('b'));
+  await settle();
+  expect(speaker.sounding).toBe(song('b').uri);
+  expect(outcomes()).toEqual([ended('a', 'b')]);
+});
+
+test('the late error of one song does not fail the next', async () => {
+  const { player, outcomes } = watchedPlayer();
+  player.start(itemFor('x', 'file:///app/cache/missing.mp3'), 0);
+  speaker.playlist.load();
+  player.start(song('b'), 0);
+  await settle();
+  expect(speaker.sounding).toBe(song('b').uri);
+  expect(outcomes()).toEqual([]);
+  expect(speaker.playlists.size).toBe(1);
+});
+
+test("a car's Previous never returns to a deleted song", async () => {
+  const { player, outcomes } = await playing(song('a'), song('b'));
+  speaker.finishSong();
+  await settle();
+  disk.remove('file:///app/cache/a.mp3');
+  player.setNext(song('c'));
+  speaker.press('previous');
+  await settle();
+  expect(speaker.sounding).toBe(song('b').uri);
+  speaker.finishSong();
+  await settle();
+  expect(outcomes()).toEqual([ended('a', 'b'), ended('b', 'c')]);
+});
+
+describe('the stall watch', () => {
+  const stream = itemFor('s', 'https://stream.invalid/playlist.m3u8');
+
+  test('lets a stream buffer, and does not call that a pause', async () => {
+    speaker.slow.add(stream.uri);
+    const { events, outcomes } = await playing(stream);
+    await waitOut(25_000);
+    speaker.finishBuffering();
+    await settle();
+    expect(speaker.sounding).toBe(stream.uri);
+    expect(outcomes()).toEqual([]);
+    expect(events.filter(({ isPaused }) => isPaused)).toEqual([]);
+  });
+
+  test('gives up on a stream that never comes', async () => {
+    speaker.slow.add(stream.uri);
+    const { outcomes } = await playing(stream);
+    await waitOut(31_000);
+    expect(outcomes()).toEqual([{ type: 'failed', id: 's' }]);
+  });
+
+  test('works from events alone', async () => {
+    const { outcomes } = await playing(song('a'));
+    jest.setSystemTime(Date.now() + 7_000);
+    speaker.playFor(0);
+    await settle();
+    expect(outcomes()).toEqual([{ type: 'failed', id: 'a' }]);
+  });
+
+  test('is not fooled by a jump of the clock', async () => {
+    const { outcomes } = await playing(song('a'));
+    jest.setSystemTime(Date.now() + 3_600_000);
+    speaker.playFor(0.5);
+    await waitOut(1_000);
+    expect(outcomes()).toEqual([]);
+  });
+});
+
+test('500 songs use one playlist of bounded length and never lose the lock screen', async () => {
+  const { player, outcomes } = await playing(song('0'));
+  let longest = 0;
+  for (let number = 1; number <= 500; number += 1) {
+    player.setNext(song(`${number}`));
+    if (number > 250) player.start(song(`${number}`), 0);
+    else speaker.finishSong();
+    await settle();
+    expect(speaker.sounding).toBe(song(`${number}`).uri);
+    longest = Math.max(longest, speaker.playlist.sources.length);
+  }
+  expect(outcomes()).toHaveLength(250);
+  expect(longest).toBeLessThanOrEqual(41);
+  expect([speaker.playlists.size, speaker.lockScreenLosses]).toEqual([1, 0]);
+});
+
+test('after any mix of calls and native changes, what sounds is what the session believes', async () => {
+  const steps = [
+    'start',
+    'skip',
+    'setNext',
+    'dropNext',
+    'stop',
+    'finish',
+    'next',
+    'previous',
+    'settle',
+  ];
+  const property = fc.asyncProperty(
+    fc.array(fc.constantFrom(...steps), { minLength: 10, maxLength: 40 }),
+    async (script) => {
+      speaker.reset();
+      const { player } = watchedPlayer();
+      let [current, next, count] = [null, null, 0];
+      const fresh = () => song(`${++count}`);
+      function start(item) {
+        [current, next] = [item, null];
+        if (item) player.start(item, 0);
+        else player.stop();
+      }
+      function setNext(item) {
+        if (!current) return;
+        next = item;
+        player.setNext(item);
+      }
+      player.subscribe((event) => {
+        if (event.type === 'status') return;
+        expect(event).toEqual(ended(current.id, next?.id ?? null));
+        [current, next] = [next, null];
+      });
+      const actions = {
+        start: () => start(fresh()),
+        skip: () => start(next),
+        stop: () => start(null),
+        setNext: () => setNext(fresh()),
+        dropNext: () => setNext(null),
+        finish: () => {
+          speaker.playFor(170);
+          if (speaker.sounding) speaker.finishSong();
+        },
+        next: () => speaker.press('next'),
+        previous: () => speaker.sounding && speaker.press('previous'),
+        async settle() {
+          await settle();
+          expect(speaker.sounding).toBe(current?.uri ?? null);
+        },
+      };
+      for (const step of [...script, 'settle']) await actions[step]();
+      player.release();
+    },
+  );
+  await fc.assert(property, { seed: 20_270_106, numRuns: 400 });
+});
