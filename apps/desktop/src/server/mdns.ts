@@ -10,6 +10,8 @@ const ROUND_MS = 4_000;
 /** A phone that walks away says no goodbye, and its records would last for hours. */
 const FORGET_AFTER_ROUNDS = 4;
 const MAX_SERVICES = 64;
+/** A record must not send a page to this computer's own or link-local services. */
+const NOT_A_NEIGHBOUR = /^(?:0|127|169\.254)\./;
 
 /** Sessions on the local network, in the records that phones publish and read. */
 export interface Mdns {
@@ -21,14 +23,20 @@ export interface Mdns {
 function readListing(service: Bonjour.Service): SessionListing | null {
   const { txt, addresses = [], referer, port } = service;
   const hosts = [txt?.ip, ...addresses, referer?.address];
-  const host = hosts.find((candidate) => isIPv4(String(candidate)));
+  const host = hosts
+    .map(String)
+    .find((candidate) => isIPv4(candidate) && !NOT_A_NEIGHBOUR.test(candidate));
   const listing = { sessionId: txt?.id, address: { host, port } };
   return listingSchema.isValidSync(listing, { strict: true }) ? listing : null;
 }
 
 export function startMdns(warn: (problem: string) => void): Mdns {
-  const onError = (error: Error) =>
-    warn(`Discovery failed (${error.message}). Guests can join by address.`);
+  let hasWarned = false;
+  function onError({ message }: Error) {
+    if (hasWarned) return;
+    hasWarned = true;
+    warn(`Discovery failed (${message}). Guests can join by address.`);
+  }
   const bonjour = new Bonjour({}, onError);
   // The library leaves its socket's errors unheard, so a busy port 5353 would end the process.
   Reflect.get(bonjour, 'server').mdns.on('error', onError);
