@@ -9,6 +9,7 @@ export const CAUSES = {
   video: 'It is a video.',
   protected: 'It is copy-protected.',
   tooLarge: `It is over ${LIMITS.fileBytes / 1024 / 1024} MB, the limit for one song.`,
+  noRoom: 'There is no room to keep a copy of it.',
   notMusic: 'Voice notes, recordings and ringtones are never shared.',
   libraryFull: `A library holds at most ${LIMITS.libraryTracks / 1000},000 songs.`,
 } as const;

@@ -1,11 +1,12 @@
 import type { ByteSource } from '../byte-source.ts';
 import { bigEndian, latin1 } from '../bytes.ts';
-import { findFrames } from './mpeg-frames.ts';
+import { type Frame, findFrames } from './mpeg-frames.ts';
 
 const WINDOW_BYTES = 16 * 1024;
 /** Enough to tell a constant bit rate; a variable one then gets the closer look. */
 const QUICK_WINDOWS = 3;
-const CLOSE_WINDOWS = 32;
+/** All of a song up to 8 MB, and a sample of a longer one. */
+const CLOSE_WINDOWS = 512;
 
 /** The frame count that an encoder wrote into the first frame, or 0. */
 function declaredFrames(head: Uint8Array): number {
@@ -18,23 +19,38 @@ function declaredFrames(head: Uint8Array): number {
   return vbri >= 0 ? bigEndian(head, vbri + 14, 4) : 0;
 }
 
-/** Seconds per byte at evenly spread places. A place with no frames, such as a trailing tag, is passed over. */
-async function samplePace(
+/** Runs of frames from evenly spread places. A place with none, such as a trailing tag, is passed over. */
+async function sampleRuns(
   source: ByteSource,
   start: number,
-  windows: number,
-): Promise<number[]> {
-  const stride = (source.size - start) / windows;
+  mostWindows: number,
+): Promise<Frame[][]> {
+  const audioBytes = source.size - start;
+  const windows = Math.min(mostWindows, Math.ceil(audioBytes / WINDOW_BYTES));
+  const stride = audioBytes / windows;
   const length = Math.min(WINDOW_BYTES, Math.ceil(stride));
-  const paces = [];
+  const runs = [];
   for (let index = 0; index < windows; index++) {
     const middle = start + stride * (index + 0.5);
     const bytes = await source.read(Math.ceil(middle - length / 2), length);
-    const frames = findFrames(bytes, Number.POSITIVE_INFINITY);
-    const seconds = sum(frames.map((frame) => frame.seconds));
-    if (seconds) paces.push(seconds / sum(frames.map((frame) => frame.length)));
+    runs.push(findFrames(bytes, Number.POSITIVE_INFINITY));
   }
-  return paces;
+  return runs.filter((run) => run.length > 0);
+}
+
+/** At a constant bit rate, frames differ only by a byte of padding. */
+function isConstant([first, ...others]: readonly Frame[]): boolean {
+  return (
+    first !== undefined &&
+    others.every(({ length }) => Math.abs(length - first.length) <= 1)
+  );
+}
+
+function secondsPerByte(run: readonly Frame[]): number {
+  return (
+    sum(run.map(({ seconds }) => seconds)) /
+    sum(run.map(({ length }) => length))
+  );
 }
 
 function sum(values: readonly number[]): number {
@@ -43,7 +59,7 @@ function sum(values: readonly number[]): number {
 
 /**
  * Seconds of an MP3 or raw AAC stream whose first frame is at `start`. music-metadata
- * would read all of a file that declares no length, or judge it by its silent opening.
+ * takes a file that declares no length, and opens with silence, for a constant bit rate.
  */
 export async function mpegSeconds(
   source: ByteSource,
@@ -54,12 +70,10 @@ export async function mpegSeconds(
   const declared = declaredFrames(head);
   if (first && declared) return declared * first.seconds;
 
-  const audioBytes = source.size - start;
-  const mostWindows = Math.ceil(audioBytes / WINDOW_BYTES);
-  const sample = (windows: number) =>
-    samplePace(source, start, Math.min(windows, mostWindows));
-  const quick = await sample(QUICK_WINDOWS);
-  const isConstant = Math.max(...quick) < Math.min(...quick) * 1.002;
-  const paces = isConstant ? quick : await sample(CLOSE_WINDOWS);
-  return paces.length > 0 ? (audioBytes * sum(paces)) / paces.length : 0;
+  let runs = await sampleRuns(source, start, QUICK_WINDOWS);
+  if (!isConstant(runs.flat())) {
+    runs = await sampleRuns(source, start, CLOSE_WINDOWS);
+  }
+  const meanPace = sum(runs.map(secondsPerByte)) / (runs.length || 1);
+  return (source.size - start) * meanPace;
 }

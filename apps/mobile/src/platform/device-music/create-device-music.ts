@@ -1,0 +1,93 @@
+import {
+  attemptAsync,
+  fail,
+  LIMITS,
+  ok,
+  type Result,
+} from '@group-music/protocol';
+import type { DeviceMusic } from '../ports';
+import { createImports } from './imports';
+import { createMusicState } from './music-state';
+import { PROGRESS_EVERY_MS, pacer } from './pacer';
+import type { ImportStore, PickedFile, SystemMusic } from './sources';
+import { createSystemScanner } from './system-scanner';
+
+/** Joins what the person imported with what the phone holds, if it holds any. */
+export function createDeviceMusic(
+  store: ImportStore,
+  system: SystemMusic | null,
+): DeviceMusic {
+  const holder = createMusicState(system ? 'unasked' : 'none');
+  const { state, update, subscribe } = holder;
+  const refreshSystem = system && createSystemScanner(system, holder);
+  const imports = createImports(store);
+  let loaded: Promise<Result<void>> | undefined;
+  let lastChange: Promise<unknown> = Promise.resolve();
+
+  function loadImports(): Promise<Result<void>> {
+    loaded ??= imports.load().then((outcome) => {
+      update({ imported: imports.songs() });
+      return outcome;
+    });
+    return loaded;
+  }
+
+  function inTurn(task: () => Promise<Result<void>>): Promise<Result<void>> {
+    const change = lastChange.then(loadImports, loadImports).then(task);
+    lastChange = change;
+    return change;
+  }
+
+  async function add(picked: readonly PickedFile[]): Promise<Result<void>> {
+    const isProgressDue = pacer(PROGRESS_EVERY_MS);
+    const room = LIMITS.libraryTracks - state().library.entries.length;
+    update({ importScan: { done: 0, total: picked.length } });
+    const { unreadable, saved } = await imports.add(
+      picked,
+      room,
+      (done, total) => {
+        if (isProgressDue()) update({ importScan: { done, total } });
+      },
+    );
+    store.discard?.(picked);
+    update({
+      imported: imports.songs(),
+      notImported: unreadable,
+      importScan: null,
+    });
+    return saved;
+  }
+
+  return {
+    importKinds: store.kinds,
+    state,
+    subscribe,
+
+    async load() {
+      const [outcome] = await Promise.all([
+        loadImports(),
+        refreshSystem?.('access'),
+      ]);
+      return outcome;
+    },
+
+    async requestAccess() {
+      await refreshSystem?.('ask');
+    },
+
+    async importSongs(kind) {
+      const picked = await attemptAsync(() => store.pick(kind));
+      if (!picked.ok)
+        return fail(new Error('Those songs could not be opened.'));
+      if (picked.value.length === 0) return ok(undefined);
+      return inTurn(() => add(picked.value));
+    },
+
+    removeImported: (assetIds) =>
+      inTurn(async () => {
+        const outcome = await imports.remove(assetIds);
+        update({ imported: imports.songs() });
+        return outcome;
+      }),
+  };
+}

@@ -1,0 +1,102 @@
+import { type LeftOut, openSong, pastLibraryLimit } from '@group-music/library';
+import { LIMITS, type LibraryEntry } from '@group-music/protocol';
+import type { SharedLibrary } from '@group-music/session';
+import type { MusicState } from '../ports';
+import type { Song, SystemSongs } from './sources';
+
+/** All that `MusicState` is made from. */
+export interface MusicParts {
+  readonly access: MusicState['access'];
+  readonly system: SystemSongs;
+  readonly systemScan: MusicState['scan'];
+  readonly imported: readonly Song[];
+  readonly importScan: MusicState['scan'];
+  /** What the latest import left out. */
+  readonly notImported: readonly LeftOut[];
+}
+
+export const NO_SONGS: SystemSongs = {
+  songs: [],
+  unreadable: [],
+  protectedCount: 0,
+};
+
+function isSameEntry(a: LibraryEntry, b: LibraryEntry | undefined): boolean {
+  return (
+    a.assetId === b?.assetId &&
+    (a === b || JSON.stringify(a) === JSON.stringify(b))
+  );
+}
+
+function isSameList(a: readonly LibraryEntry[], b: readonly LibraryEntry[]) {
+  return (
+    a.length === b.length &&
+    a.every((entry, index) => isSameEntry(entry, b[index]))
+  );
+}
+
+function sharedLibrary(songs: readonly Song[]): SharedLibrary {
+  const shared = songs.slice(0, LIMITS.libraryTracks);
+  const byId = new Map(shared.map((song) => [song.entry.assetId, song]));
+  return {
+    entries: [...byId.values()].map(({ entry }) => entry),
+    async open(assetId) {
+      const song = byId.get(assetId);
+      if (!song) throw new Error('That song is no longer on this device.');
+      return openSong(song);
+    },
+  };
+}
+
+function songLists({ system, imported, notImported }: MusicParts) {
+  const songs = [...imported, ...system.songs];
+  const excess = songs.length - LIMITS.libraryTracks;
+  return {
+    library: sharedLibrary(songs),
+    imported: imported.map(({ entry }) => entry),
+    unreadable: [
+      ...notImported,
+      ...system.unreadable,
+      ...(excess > 0 ? [pastLibraryLimit(excess)] : []),
+    ],
+    protectedCount: system.protectedCount,
+  };
+}
+
+/** Holds the state. `library` stays the same object until its songs change, because a new one is sent to everyone. */
+export function createMusicState(access: MusicState['access']) {
+  const listeners = new Set<() => void>();
+  let parts: MusicParts = {
+    access,
+    system: NO_SONGS,
+    systemScan: null,
+    imported: [],
+    importScan: null,
+    notImported: [],
+  };
+  let state: MusicState = { access, scan: null, ...songLists(parts) };
+
+  function update(change: Partial<MusicParts>): void {
+    parts = { ...parts, ...change };
+    const lists = change.system || change.imported ? songLists(parts) : state;
+    const isSame =
+      lists === state ||
+      isSameList(lists.library.entries, state.library.entries);
+    state = {
+      ...lists,
+      library: isSame ? state.library : lists.library,
+      access: parts.access,
+      scan: parts.importScan ?? parts.systemScan,
+    };
+    for (const listener of [...listeners]) listener();
+  }
+
+  function subscribe(listener: () => void) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  }
+
+  return { state: () => state, update, subscribe };
+}
+
+export type MusicStateHolder = ReturnType<typeof createMusicState>;

@@ -1,0 +1,45 @@
+// What a platform supplies to `createDeviceMusic`.
+import type { LeftOut, OpenFile, SongFile } from '@group-music/library';
+import type { LibraryEntry } from '@group-music/protocol';
+import type { ImportKind, MusicState } from '../ports';
+
+export interface Song {
+  readonly entry: LibraryEntry;
+  open(): Promise<OpenFile>;
+}
+
+export interface SystemSongs {
+  readonly songs: readonly Song[];
+  readonly unreadable: readonly LeftOut[];
+  readonly protectedCount: number;
+}
+
+/** The music that a phone already holds. Any method may reject. */
+export interface SystemMusic {
+  access(): Promise<MusicState['access']>;
+  ask(): Promise<MusicState['access']>;
+  /** `found` holds the songs so far, and goes on growing after the call. */
+  scan(
+    onProgress: (done: number, total: number, found: readonly Song[]) => void,
+  ): Promise<SystemSongs>;
+}
+
+export interface PickedFile extends SongFile {
+  /** Below the picked folder, or just the name. */
+  readonly path: string;
+  /** Puts it in the store. False when it will last only until the app closes. */
+  keep(fileName: string): Promise<boolean>;
+}
+
+/** Where imports come from and where their copies live. Any method may reject. */
+export interface ImportStore {
+  readonly kinds: readonly ImportKind[];
+  /** Empty when the person cancels. */
+  pick(kind: ImportKind): Promise<readonly PickedFile[]>;
+  /** Deletes what the picker left behind of files that were not kept. */
+  discard?(picked: readonly PickedFile[]): void;
+  fileNames(): Promise<readonly string[]>;
+  open(fileName: string): Promise<OpenFile>;
+  /** A missing file is no failure. */
+  remove(fileName: string): Promise<void>;
+}

@@ -1,0 +1,14 @@
+import { File, Paths } from 'expo-file-system';
+import { deleteQuietly, openPhoneFile } from './device-music/phone-file';
+import { randomId } from './random-id';
+import { createCoverReader } from './read-cover/create-cover-reader';
+
+export const readCover = createCoverReader({
+  open: async (audioUri) => openPhoneFile(audioUri),
+  async save(picture) {
+    const file = new File(Paths.cache, `cover-${randomId()}`);
+    await file.write(picture);
+    return file.uri;
+  },
+  remove: (uri) => deleteQuietly(new File(uri)),
+});
