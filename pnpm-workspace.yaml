@@ -11,6 +11,9 @@ allowBuilds:
 overrides:
   # react-native-css fails on later releases.
   lightningcss: 1.30.1
+patchedDependencies:
+  # Android leaks two threads a connection, and iOS crashes on a peer that hangs up at once.
+  react-native-tcp-socket@6.4.3: apps/mobile/patches/react-native-tcp-socket.patch
 catalog:
   yup: 1.7.1
   "@types/node": 24.19.3
