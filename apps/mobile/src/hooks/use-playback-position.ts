@@ -1,3 +1,4 @@
+import { positionAt } from '@group-music/session';
 import { useEffect, useState } from 'react';
 import { useSessionView } from '@/stores/session';
 
@@ -5,9 +6,8 @@ const TICK_MS = 250;
 
 /** The playing song's position, moved on by this device's clock. Only the caller re-renders at a tick. */
 export function usePlaybackPosition(): number {
-  const { positionMs, measuredAt, isPaused } = useSessionView(
-    (view) => view.playback,
-  );
+  const playback = useSessionView((view) => view.playback);
+  const { isPaused } = playback;
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
@@ -16,5 +16,5 @@ export function usePlaybackPosition(): number {
     return () => clearInterval(timer);
   }, [isPaused]);
 
-  return isPaused ? positionMs : positionMs + Math.max(now - measuredAt, 0);
+  return positionAt(playback, now);
 }

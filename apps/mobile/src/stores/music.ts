@@ -1,19 +1,11 @@
 import type { SharedLibrary } from '@group-music/session';
-import { boolean } from 'yup';
 import { create } from 'zustand';
 import { deviceMusic } from '@/platform/device-music';
 import type { ImportKind, MusicState } from '@/platform/ports';
-import { storedRecord } from '@/platform/stored-record';
+import { readSharingChoice, saveSharingChoice } from './sharing-choice';
 import { toastFailure } from './toasts';
 
 export type { ImportKind };
-
-const sharingRecord = storedRecord({
-  key: 'sharing',
-  version: 1,
-  schema: boolean().required(),
-  initial: true,
-});
 
 interface Music extends MusicState {
   /** The share switch. It is off until the stored choice is known. */
@@ -38,13 +30,12 @@ export function sharedLibrary(music: Music): SharedLibrary | null {
 }
 
 export async function loadSharing(): Promise<void> {
-  const stored = await sharingRecord.read();
-  useMusic.setState({ wantsToShare: stored.ok && stored.value });
+  useMusic.setState({ wantsToShare: await readSharingChoice() });
 }
 
 export async function setSharing(wantsToShare: boolean): Promise<void> {
   useMusic.setState({ wantsToShare });
-  toastFailure(await sharingRecord.update(() => wantsToShare));
+  toastFailure(await saveSharingChoice(wantsToShare));
 }
 
 export async function loadMusic(): Promise<void> {

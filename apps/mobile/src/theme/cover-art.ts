@@ -4,13 +4,15 @@ import { hash } from './hash';
 export const COVER_SIZE = 16;
 
 const BAR_WIDTH = 2;
+const SUNS = ['#ffd166', '#ff9f6e', '#ffb3da', '#8ff3ff', '#fff1c9'] as const;
 const SUN_ROWS = [4, 6, 8, 8, 8, 8, 6, 4];
 
 /** A sun behind an equaliser, in colours and heights that a name decides. Back layer first. */
 export function coverArt(name: string): { fill: string; path: string }[] {
   const pick = (part: string, choices: number) =>
-    (hash(`${part}:${name}`) >>> 8) % choices;
-  const hue = pick('hue', 360);
+    (hash(`${name}:${part}`) >>> 8) % choices;
+  // From teal through violet to red: the rest turn muddy when darkened.
+  const hue = 170 + pick('hue', 200);
   const color = (turn: number, saturation: number, lightness: number) =>
     `hsl(${(hue + turn) % 360}, ${saturation}%, ${lightness}%)`;
 
@@ -27,7 +29,7 @@ export function coverArt(name: string): { fill: string; path: string }[] {
   return [
     { fill: color(0, 62, 34), path: box(0, 0, COVER_SIZE, COVER_SIZE) },
     { fill: color(20, 66, 44), path: box(0, 7, COVER_SIZE, COVER_SIZE - 7) },
-    { fill: color(60 + pick('sun', 90), 100, 72), path: sun.join('') },
+    { fill: SUNS[pick('sun', SUNS.length)] ?? SUNS[0], path: sun.join('') },
     {
       fill: color(340, 60, 13),
       path: bars
