@@ -9,3 +9,7 @@ export * from './socket.ts';
 export * from './soundcloud.ts';
 export * from './text.ts';
 export * from './track.ts';
+export * from './wire/codec.ts';
+export * from './wire/library-page.ts';
+export * from './wire/messages.ts';
+export * from './wire/state-tables.ts';

@@ -19,6 +19,12 @@ export const LIMITS = {
   cacheBytes: 1024 * MB,
   messageBytes: 1 * MB,
   chunkBytes: 64 * KB,
+  /** Chunks sent and not yet acknowledged. Few, so that a vote never waits behind a song. */
+  chunkWindow: 3,
+  /** A page of the longest tags still fits one message. */
+  pageTracks: 250,
+  /** Participants, and those who have gone but whose votes or songs remain. */
+  knownPeople: 100,
   /** A cover as JPEG, before base64. */
   coverBytes: 192 * KB,
   actionsPerSecond: 20,

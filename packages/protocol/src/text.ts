@@ -14,3 +14,8 @@ export function cleanText(
   // The cut may split a surrogate pair, which the second pass drops.
   return line.slice(0, maxLength).replace(INVISIBLE, '').trimEnd();
 }
+
+/** Whether text from a peer holds anything that `cleanText` would have taken out of a line. */
+export function hasUnsafeCharacters(text: string): boolean {
+  return text.search(BREAKS) >= 0 || text.search(INVISIBLE) >= 0;
+}

@@ -1,5 +1,12 @@
+export { askSummary } from './ask-summary.ts';
+export { joinSession } from './guest/guest-session.ts';
+export { isPending } from './guest/pending-actions.ts';
+export { hostSession } from './host/host-session.ts';
+export { createMemoryDirectory } from './memory-directory.ts';
 export type * from './options.ts';
 export type * from './ports/directory.ts';
 export type * from './ports/files.ts';
 export type * from './ports/player.ts';
 export type * from './session.ts';
+export { voteAfterTap } from './shared/queue-rules.ts';
+export { positionAt } from './shared/view-store.ts';

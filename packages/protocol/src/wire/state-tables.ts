@@ -1,0 +1,81 @@
+import { LIMITS } from '../limits.ts';
+import {
+  SOUNDCLOUD_ARTWORK,
+  SOUNDCLOUD_PAGE,
+  SOUNDCLOUD_URN,
+} from '../soundcloud.ts';
+import {
+  countColumn,
+  idColumn,
+  matching,
+  oneOf,
+  optional,
+  tagColumn,
+  textUpTo,
+} from './columns.ts';
+import { defineTable } from './table.ts';
+
+/** Someone `gone` is no participant, and is listed only because the queue still names them. */
+export type Presence = 'connected' | 'away' | 'gone';
+
+export interface PersonRow {
+  readonly deviceId: string;
+  readonly name: string;
+  readonly presence: Presence;
+  /** Absent when they share nothing. */
+  readonly trackCount: number | undefined;
+  /** Of the library that the host holds for them, if it holds one. */
+  readonly revision: number | undefined;
+}
+
+export const peopleTable = defineTable<PersonRow>(LIMITS.knownPeople, {
+  deviceId: idColumn,
+  // A name's limit counts code points, and each may take two units.
+  name: textUpTo(2 * LIMITS.nameLength),
+  presence: oneOf('connected', 'away', 'gone'),
+  trackCount: optional(countColumn),
+  revision: optional(countColumn),
+});
+
+/** What never changes about a queue item. People are rows of the people table. */
+export interface ItemRow {
+  readonly id: string;
+  /** Absent for SoundCloud. */
+  readonly owner: number | undefined;
+  /** The asset id or URN. */
+  readonly key: string;
+  readonly title: string;
+  readonly artist: string;
+  readonly album: string;
+  readonly durationMs: number;
+  readonly addedBy: number;
+  /** Since the session started. */
+  readonly addedAfterMs: number;
+  readonly artworkUri: string | undefined;
+  readonly permalinkUrl: string | undefined;
+}
+
+/** The playing item and the queued ones, in the order that they were added. */
+export const itemsTable = defineTable<ItemRow>(LIMITS.queueItems + 1, {
+  id: idColumn,
+  owner: optional(countColumn),
+  key: matching(
+    new RegExp(`${SOUNDCLOUD_URN.source}|^[\\w-]{1,${LIMITS.idLength}}$`),
+  ),
+  title: tagColumn,
+  artist: tagColumn,
+  album: tagColumn,
+  durationMs: countColumn,
+  addedBy: countColumn,
+  addedAfterMs: countColumn,
+  artworkUri: optional(matching(SOUNDCLOUD_ARTWORK)),
+  permalinkUrl: optional(matching(SOUNDCLOUD_PAGE)),
+});
+
+/** In `state`, each item has one state mark, and then one vote mark per person. */
+export const STATE_MARKS = {
+  queued: 'q',
+  preparing: 'p',
+  playing: '>',
+} as const;
+export const VOTE_MARKS = { up: '+', down: '-', none: '.' } as const;

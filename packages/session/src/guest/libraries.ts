@@ -1,0 +1,95 @@
+import type { Body, Payload, PersonRow } from '@group-music/protocol';
+import type { SharedLibrary } from '../ports/files.ts';
+import {
+  type Announcement,
+  createLibraryPuller,
+} from '../shared/library-puller.ts';
+import { createOwnLibrary, type OwnLibrary } from '../shared/own-library.ts';
+import type { ViewStore } from '../shared/view-store.ts';
+import { SAY } from '../shared/words.ts';
+
+/** A guest's side of libraries: offering its own, and fetching the others' from the host. */
+export function createGuestLibraries(
+  selfId: string,
+  store: ViewStore,
+  send: (body: Body) => void,
+) {
+  /** Undefined until the app says. Announcing "nothing" that early would remove a rejoining guest's songs. */
+  let own: OwnLibrary | null | undefined;
+  let ownRevision = 0;
+  let people: readonly PersonRow[] = [];
+  const heldRevisions = new Map<string, number>();
+  const puller = createLibraryPuller({
+    request: (payload) => send({ type: 'libraryRequest', payload }),
+    onWhole({ ownerId, revision }, { tracks }) {
+      heldRevisions.set(ownerId, revision);
+      store.setLibrary(ownerId, tracks);
+    },
+  });
+
+  function announce(): void {
+    if (own === undefined) return;
+    const library = own && {
+      revision: ownRevision,
+      trackCount: own.tracks.length,
+    };
+    send({ type: 'share', payload: { library } });
+  }
+
+  return {
+    own: () => own ?? null,
+    receive: puller.receive,
+
+    share(source: SharedLibrary | null): void {
+      if (own !== undefined && source === (own?.source ?? null)) return;
+      own = source && createOwnLibrary(selfId, source);
+      ownRevision += 1;
+      if (own?.isCut) store.notify(SAY.libraryTooLarge);
+      store.setLibrary(selfId, own?.tracks ?? null);
+      announce();
+    },
+
+    resume(): void {
+      announce();
+      puller.resume();
+    },
+
+    serve({ ownerId, revision, page }: Payload<'libraryRequest'>): void {
+      const tracks =
+        ownerId === selfId && revision === ownRevision
+          ? own?.page(page)
+          : undefined;
+      if (tracks !== undefined)
+        send({ type: 'library', payload: { ownerId, revision, page, tracks } });
+    },
+
+    follow(latest: readonly PersonRow[]): void {
+      if (latest === people) return;
+      people = latest;
+      const offered = people.flatMap(
+        ({
+          deviceId: ownerId,
+          revision,
+          trackCount = 0,
+          presence,
+        }): Announcement[] =>
+          revision === undefined || ownerId === selfId || presence === 'gone'
+            ? []
+            : [{ ownerId, revision, trackCount }],
+      );
+      for (const ownerId of heldRevisions.keys()) {
+        if (offered.some((each) => each.ownerId === ownerId)) continue;
+        heldRevisions.delete(ownerId);
+        store.setLibrary(ownerId, null);
+      }
+      // Small libraries first, so that most people's songs are there soonest.
+      puller.want(
+        offered
+          .filter(
+            ({ ownerId, revision }) => heldRevisions.get(ownerId) !== revision,
+          )
+          .sort((a, b) => a.trackCount - b.trackCount),
+      );
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import {
+  type Body,
+  cleanText,
+  fail,
+  LIMITS,
+  ok,
+  type Payload,
+  type SoundCloudTrack,
+} from '@group-music/protocol';
+import type { SoundCloudResult } from '@group-music/soundcloud';
+
+type Found = Awaited<SoundCloudResult<SoundCloudTrack[]>>;
+
+/** Searches SoundCloud through the host, whose key never leaves it. */
+export function createSoundCloudRelay(send: (body: Body) => void) {
+  const waiting = new Map<number, (found: Found) => void>();
+  let lastRequestId = 0;
+
+  return {
+    search: (typed: string) =>
+      new Promise<Found>((resolve) => {
+        const query = cleanText(typed, LIMITS.queryLength);
+        if (!query) return resolve(ok([]));
+        waiting.set(++lastRequestId, resolve);
+        send({
+          type: 'soundCloudSearch',
+          payload: { requestId: lastRequestId, query },
+        });
+      }),
+
+    receive({
+      requestId,
+      tracks,
+      failure,
+    }: Payload<'soundCloudResults'>): void {
+      waiting.get(requestId)?.(failure ? fail(failure) : ok(tracks));
+      waiting.delete(requestId);
+    },
+
+    /** The host answers on the connection that asked, so a drop ends every search. */
+    abandon(): void {
+      for (const resolve of waiting.values()) resolve(fail('offline'));
+      waiting.clear();
+    },
+  };
+}

@@ -1,0 +1,12 @@
+/** Whether the host could play an item now. */
+export type Source =
+  | { readonly kind: 'ready'; readonly uri: string }
+  /** It takes a moment to open, and keeps its turn meanwhile. */
+  | { readonly kind: 'closed' }
+  /** It keeps its place, and a lower song plays first. */
+  | { readonly kind: 'arriving' }
+  /** It is skipped if its turn comes. */
+  | { readonly kind: 'lost'; readonly why: string };
+
+export const CLOSED: Source = { kind: 'closed' };
+export const ARRIVING: Source = { kind: 'arriving' };

@@ -1,0 +1,37 @@
+import type { SessionDirectory, SessionListing } from './ports/directory.ts';
+import { createEmitter } from './shared/emitter.ts';
+
+export interface MemoryDirectory extends SessionDirectory {
+  /** Another device that sees the same sessions. */
+  neighbour(): MemoryDirectory;
+}
+
+export function createMemoryDirectory(): MemoryDirectory {
+  const listings = new Map<SessionDirectory, SessionListing>();
+  const changes = createEmitter();
+  const list = () => [
+    ...new Map(
+      [...listings.values()].map((each) => [each.sessionId, each]),
+    ).values(),
+  ];
+
+  function neighbour(): MemoryDirectory {
+    const device: MemoryDirectory = {
+      neighbour,
+      publish(listing) {
+        listings.set(device, listing);
+        changes.emit();
+      },
+      stop() {
+        if (listings.delete(device)) changes.emit();
+      },
+      browse(listener) {
+        listener(list());
+        return changes.listen(() => listener(list()));
+      },
+    };
+    return device;
+  }
+
+  return neighbour();
+}

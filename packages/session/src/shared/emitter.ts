@@ -1,0 +1,19 @@
+import type { Cancel } from '@group-music/protocol';
+
+export interface Emitter<Event> {
+  listen(listener: (event: Event) => void): Cancel;
+  emit(event: Event): void;
+}
+
+export function createEmitter<Event = void>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    listen(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit(event) {
+      for (const listener of [...listeners]) listener(event);
+    },
+  };
+}

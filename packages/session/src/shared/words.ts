@@ -1,0 +1,75 @@
+// Everything that the engine says to people.
+import { type DecodeFailure, LIMITS, type Track } from '@group-music/protocol';
+
+const song = (track: Track) => `“${track.title}”`;
+const grouped = (count: number) =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const SAY = {
+  sessionEnded: 'Session ended',
+  unreachable:
+    'Couldn’t reach that session. Make sure you’re on the same Wi-Fi or hotspot.',
+  updateHost:
+    'The host has an older version of the app and needs to update it.',
+  updateGuest: 'The host has a newer version of the app. Update yours to join.',
+
+  sessionFull: `This session is full: it holds ${LIMITS.participants} people.`,
+  isHost:
+    'This device is the host. In a browser, join from another profile or a private window.',
+  wrongSecret: 'Someone else is in this session as this device.',
+  joinedElsewhere: 'You joined this session from another window.',
+  removedByHost: 'The host removed you from this session.',
+  helloFirst: 'Say hello first.',
+  helloTooLate: 'No hello within 10 seconds.',
+  tooManyConnections: 'Too many connections are waiting. Try again.',
+  notYou: 'A message named another device or session.',
+  notForGuests: (type: string) => `A guest may not send “${type}”.`,
+  unaskedChunk: 'That part of a file was not asked for.',
+  unreadable: (detail: string) => `A message could not be read (${detail}).`,
+
+  joined: (name: string) => `${name} joined.`,
+  left: (name: string) => `${name} left.`,
+  wasRemoved: (name: string) => `The host removed ${name}.`,
+
+  queueFull: `The queue is full: it holds ${LIMITS.queueItems} songs.`,
+  tooFast: `Slow down: at most ${LIMITS.actionsPerSecond} actions a second.`,
+  tooManyWaiting:
+    'Too many changes are waiting for the host. Try again once it answers.',
+  notShared: 'That song is no longer shared.',
+  notQueued: 'That song is no longer in the queue.',
+  notStreamable: 'SoundCloud doesn’t allow that whole track to be played here.',
+  hostHasNoKey: 'The host has no SoundCloud key.',
+  libraryTooLarge: `A library can share ${grouped(LIMITS.libraryTracks)} songs; the rest are left out.`,
+  alreadyPlaying: (track: Track) => `${song(track)} is playing now.`,
+  alreadyQueued: (track: Track) =>
+    `${song(track)} is already queued, so you voted it up.`,
+  votedOff: (track: Track) => `${song(track)} was voted off.`,
+  skipped: (track: Track, why: string) => `Skipped ${song(track)}: ${why}.`,
+  playerFault:
+    'Paused: three songs in a row wouldn’t play. Check the speaker, then press play.',
+} as const;
+
+/** Why a song was skipped. */
+export const WHY = {
+  ownerAway: 'its owner is away',
+  notShared: 'it is no longer shared',
+  unreadable: 'its file couldn’t be read',
+  stalled: 'its transfer stalled',
+  tooLarge: `it is larger than ${LIMITS.fileBytes / 2 ** 20} MB`,
+  noRoom: 'the host is out of storage',
+  wouldNotPlay: 'it wouldn’t play',
+  soundCloudOffline: 'the host can’t reach SoundCloud',
+  soundCloudRefused: 'SoundCloud won’t play it',
+  unsupported: (extension: string) =>
+    `the host can’t play ${extension.toUpperCase()} files`,
+} as const;
+
+/** For a guest, whichever side sent the message that failed. */
+export function explainDecodeFailure(
+  failure: DecodeFailure,
+  sender: 'host' | 'guest',
+): string {
+  if (failure.kind === 'unreadable') return SAY.unreadable(failure.detail);
+  const hostIsNewer = failure.senderIsNewer === (sender === 'host');
+  return hostIsNewer ? SAY.updateGuest : SAY.updateHost;
+}

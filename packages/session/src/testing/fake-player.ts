@@ -1,0 +1,97 @@
+import type { AudioExtension } from '@group-music/protocol';
+import type { Player, PlayerEvent, PlayerItem } from '../ports/player.ts';
+import { createEmitter } from '../shared/emitter.ts';
+
+export interface FakePlayer extends Player {
+  current: PlayerItem | null;
+  next: PlayerItem | null;
+  positionMs: number;
+  isPaused: boolean;
+  isReleased: boolean;
+  coverUri: string | null;
+  readonly unsupported: Set<AudioExtension>;
+  /** Called with each song as it begins. */
+  onBegin: ((item: PlayerItem) => void) | null;
+  /** Plays on, and reports its status. */
+  playFor(ms: number): void;
+  /** The song runs out, or Next is pressed on the lock screen. */
+  finish(): void;
+  fail(): void;
+}
+
+/** A player that the test moves by hand. It throws when the session breaks the port's contract. */
+export function createFakePlayer(): FakePlayer {
+  const events = createEmitter<PlayerEvent>();
+
+  function hold(item: PlayerItem | null, positionMs = 0): void {
+    if (player.isReleased)
+      throw new Error('The player was used after its release.');
+    Object.assign(player, {
+      current: item,
+      next: null,
+      coverUri: null,
+      positionMs,
+    });
+    if (item) player.onBegin?.(item);
+  }
+
+  const player: FakePlayer = {
+    current: null,
+    next: null,
+    positionMs: 0,
+    isPaused: false,
+    isReleased: false,
+    coverUri: null,
+    unsupported: new Set(),
+    onBegin: null,
+    subscribe: events.listen,
+    supports: (extension) => !player.unsupported.has(extension),
+    stop: () => hold(null),
+    start(item, positionMs) {
+      player.isPaused = false;
+      hold(item, positionMs);
+    },
+    setNext(item) {
+      if (!player.current)
+        throw new Error('A successor was set with nothing playing.');
+      player.next = item;
+    },
+    showCover(id, uri) {
+      if (player.current?.id === id) player.coverUri = uri;
+    },
+    pause() {
+      player.isPaused = true;
+    },
+    resume() {
+      player.isPaused = false;
+    },
+    release() {
+      hold(null);
+      player.isReleased = true;
+    },
+    playFor(ms) {
+      const { current, isPaused } = player;
+      if (!current) return;
+      if (!isPaused) player.positionMs += ms;
+      events.emit({
+        type: 'status',
+        id: current.id,
+        positionMs: player.positionMs,
+        isPaused,
+      });
+    },
+    finish() {
+      const { current, next } = player;
+      if (!current) return;
+      hold(next);
+      events.emit({ type: 'ended', id: current.id, nextId: next?.id ?? null });
+    },
+    fail() {
+      const { current } = player;
+      if (!current) return;
+      hold(null);
+      events.emit({ type: 'failed', id: current.id });
+    },
+  };
+  return player;
+}

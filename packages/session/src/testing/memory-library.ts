@@ -1,0 +1,42 @@
+import type { AudioExtension, LibraryEntry } from '@group-music/protocol';
+import type { SharedLibrary } from '../ports/files.ts';
+
+export interface MemorySong extends LibraryEntry {
+  /** Null for a file that has become unreadable. */
+  bytes: Uint8Array | null;
+  extension?: AudioExtension;
+  version?: string;
+}
+
+export interface MemoryLibrary extends SharedLibrary {
+  openCount(): number;
+}
+
+export function createMemoryLibrary(
+  songs: readonly MemorySong[],
+): MemoryLibrary {
+  let openCount = 0;
+  return {
+    entries: songs,
+    openCount: () => openCount,
+    async open(assetId) {
+      const song = songs.find((each) => each.assetId === assetId);
+      const bytes = song?.bytes;
+      if (!bytes) throw new Error('No such file.');
+      openCount += 1;
+      return {
+        uri: `library:///${assetId}`,
+        extension: song.extension ?? 'mp3',
+        size: bytes.length,
+        version: song.version ?? '1',
+        async read(offset, length) {
+          if (!song.bytes) throw new Error('The file has gone.');
+          return bytes.subarray(offset, offset + length);
+        },
+        close() {
+          openCount -= 1;
+        },
+      };
+    },
+  };
+}

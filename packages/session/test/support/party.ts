@@ -1,0 +1,200 @@
+import { setImmediate } from 'node:timers/promises';
+import { decodeMessage, localTrack } from '@group-music/protocol';
+import { createLocalSoundCloud } from '@group-music/soundcloud/testing';
+import { hostSession, joinSession } from '../../src/index.ts';
+import {
+  createFakeClock,
+  createFakePlayer,
+  createFakeSocketPair,
+  createMemoryCache,
+  createMemoryLibrary,
+} from '../../src/testing/index.ts';
+
+export const SESSION_ID = 'party';
+
+/** A song whose bytes differ from every other's, and from one chunk to the next. */
+export function song(title, size = 1_000, more = {}) {
+  const salt =
+    [...title].reduce((sum, letter) => sum * 31 + letter.charCodeAt(0), 7) %
+    251;
+  const bytes = new Uint8Array(size).map(
+    (_, at) => at + (at >> 8) + (at >> 16) + salt,
+  );
+  return {
+    assetId: title,
+    title,
+    artist: 'Artist',
+    album: 'Album',
+    durationMs: 180_000,
+    bytes,
+    ...more,
+  };
+}
+
+export const songs = (prefix, count) =>
+  Array.from({ length: count }, (_, index) => song(`${prefix}${index}`, 10));
+
+export function soundCloudSong(title, more = {}) {
+  return {
+    urn: `soundcloud:tracks:${title}`,
+    title,
+    uploader: 'Uploader',
+    durationMs: 200_000,
+    artworkUrl: 'https://i1.sndcdn.com/art.jpg',
+    permalinkUrl: `https://soundcloud.com/uploader/${title}`,
+    streamable: true,
+    ...more,
+  };
+}
+
+/** One device's session, driven by song titles. */
+function person(session, list) {
+  const notices = [];
+  session.onNotice((text) => notices.push(text));
+  const library = createMemoryLibrary(list ?? []);
+  if (list) session.share(library);
+  const item = (title) =>
+    session.view().queue.find(({ track }) => track.title === title);
+  const track = (title) =>
+    [...session.view().libraries.values()]
+      .flat()
+      .find((each) => each.title === title);
+  return {
+    session,
+    library,
+    notices,
+    item,
+    track,
+    view: session.view,
+    titles: () => session.view().queue.map((each) => each.track.title),
+    playing: () => session.view().nowPlaying?.track.title ?? null,
+    names: () => session.view().participants.map(({ name }) => name),
+    add: (...titles) => {
+      for (const title of titles) session.add(track(title));
+    },
+    vote: (title, vote) => session.vote(item(title).id, vote),
+    ownTrack: (entry) => localTrack(session.selfId, entry),
+  };
+}
+
+/** A host on fake sockets and a fake clock. Frames take 5 ms each way. */
+export async function startParty({
+  hostSongs = [],
+  soundCloudSongs = [],
+  readCover = async () => null,
+} = {}) {
+  const clock = createFakeClock(setImmediate);
+  const hostClock = clock.device();
+  const player = createFakePlayer();
+  const cache = createMemoryCache();
+  const soundCloud = createLocalSoundCloud(soundCloudSongs);
+  const profile = { deviceId: 'host', displayName: 'host' };
+  const session = hostSession({
+    sessionId: SESSION_ID,
+    profile,
+    clock: hostClock,
+    player,
+    cache,
+    readCover,
+    soundCloud,
+  });
+  const host = Object.assign(person(session, hostSongs), { clock: hostClock });
+  const settle = () => clock.advance(200);
+  const pairs = [];
+  let runs = 0;
+
+  function connect() {
+    const pair = createFakeSocketPair(clock, 5);
+    pairs.push(pair);
+    session.accept(pair.ends[1]);
+    return pair;
+  }
+
+  /** Starts joining, without waiting. */
+  function arrive(
+    name,
+    list = [],
+    { secret = `secret-${name}`, sessionId = SESSION_ID } = {},
+  ) {
+    const phone = {
+      clock: clock.device(),
+      pair: null,
+      isOffline: false,
+      sent: [],
+    };
+    const guest = joinSession({
+      sessionId,
+      profile: { deviceId: name, displayName: name },
+      secret,
+      runId: `run${++runs}`,
+      clock: phone.clock,
+      connect() {
+        phone.pair = phone.isOffline ? createFakeSocketPair(clock) : connect();
+        if (phone.isOffline) phone.pair.drop();
+        const [socket] = phone.pair.ends;
+        const { send } = socket;
+        socket.send = (frame) => {
+          phone.sent.push(decodeMessage(frame).value);
+          send(frame);
+        };
+        return socket;
+      },
+    });
+    return Object.assign(phone, person(guest, list), {
+      sentOfType: (type) =>
+        phone.sent.filter((message) => message.type === type),
+      /** Into a pocket: no timers, and the connection dies unannounced. */
+      sleep() {
+        phone.clock.timersStopped = true;
+        phone.pair.dropSilently();
+      },
+      wake() {
+        phone.clock.timersStopped = false;
+        guest.wake();
+      },
+    });
+  }
+
+  async function join(...details) {
+    const guest = arrive(...details);
+    await settle();
+    return guest;
+  }
+
+  async function joinMany(count) {
+    const guests = Array.from({ length: count }, (_, index) =>
+      arrive(`guest${index}`),
+    );
+    await settle();
+    return guests;
+  }
+
+  await settle();
+  return {
+    clock,
+    host,
+    player,
+    cache,
+    soundCloud,
+    pairs,
+    settle,
+    connect,
+    arrive,
+    join,
+    joinMany,
+  };
+}
+
+/** A party whose host is playing "Intro", so that what is added next stays queued. */
+export async function startPlayingParty({
+  hostSongs = ['X', 'Y', 'Z'].map((title) => song(title)),
+  ...options
+} = {}) {
+  const party = await startParty({
+    hostSongs: [song('Intro'), ...hostSongs],
+    ...options,
+  });
+  party.host.add('Intro');
+  await party.settle();
+  return party;
+}
