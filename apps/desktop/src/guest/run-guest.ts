@@ -61,7 +61,7 @@ export async function runGuest({
   if (!summary.ok) {
     const hint = join
       ? ''
-      : '\nHost a session on this computer, or name one with --join.';
+      : '\nHost a session on this computer, or give --join the address that the host’s Participants sheet shows.';
     return fail(
       `Could not join ${address}. ${cleanText(summary.error)}${hint}`,
     );
