@@ -16,7 +16,7 @@ function project(preset) {
     ...config,
     testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
-    resolver: 'react-native-reanimated/jest/resolver',
+    resolver: '<rootDir>/test/native/resolver.js',
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/doubles/stylesheet.ts',
       ...Object.fromEntries(
