@@ -8,9 +8,11 @@ export function createCatalog(clock: Clock = systemClock): Catalog {
   const listeners = new Set<() => void>();
   let version = 0;
   const roster = new Roster(clock, () => {
+    forget();
     version++;
     for (const listener of [...listeners]) listener();
   });
+  const { search, forget } = createSearch(roster);
 
   return {
     setLibrary: (ownerId, tracks) => roster.set(ownerId, tracks),
@@ -20,7 +22,7 @@ export function createCatalog(clock: Clock = systemClock): Catalog {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    search: createSearch(roster),
+    search,
     ...createBrowsing(roster),
   };
 }

@@ -3,13 +3,12 @@ import type { Clock } from '@group-music/protocol';
 /** A long job that yields wherever it may be paused. */
 export type Work<T = void> = Generator<void, T, void>;
 
-/** A slice ends at the first pause after this, which keeps it to about 8 ms. */
-const SLICE_MS = 7;
+/** A slice ends at the first pause after this. */
+const SLICE_MS = 8;
 
-/** True at every 64th step of a loop: pausing at each one would cost more than the steps. */
-export function isPause(step: number): boolean {
-  return (step & 63) === 63;
-}
+/** How many steps a loop takes between pauses. Pausing at each would cost more than the steps. */
+export const HEAVY_STEPS = 32;
+export const LIGHT_STEPS = 1024;
 
 /** Runs a job between turns of the event loop, and drops it once it is no longer wanted. */
 export async function runInSlices(
@@ -18,12 +17,14 @@ export async function runInSlices(
   isWanted: () => boolean,
 ): Promise<void> {
   while (isWanted()) {
+    // Asked for first, so that the timer's least delay passes while the slice works.
+    const nextTurn = new Promise<void>((resolve) => clock.after(0, resolve));
     const start = clock.now();
     // The distance, because a phone's clock can be set back.
     while (Math.abs(clock.now() - start) < SLICE_MS) {
       if (work.next().done) return;
     }
-    await new Promise<void>((resolve) => clock.after(0, resolve));
+    await nextTurn;
   }
 }
 

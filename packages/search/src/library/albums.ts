@@ -1,6 +1,6 @@
 import type { Track } from '@group-music/protocol';
 import { append, compareText } from '../collections.ts';
-import { isPause, type Work } from '../slices.ts';
+import { HEAVY_STEPS, LIGHT_STEPS, type Work } from '../slices.ts';
 import { joinKeys, type Key, NO_KEY } from '../text/keys.ts';
 import { artistsOf, type Name, NO_NAME } from './names.ts';
 
@@ -107,7 +107,7 @@ export function* groupAlbums(
   const byName = new Map<Key, TaggedTrack[]>();
   for (const tagged of tracks) {
     if (tagged.album.key !== NO_KEY) append(byName, tagged.album.key, tagged);
-    if (isPause(tagged.row)) yield;
+    if (tagged.row % LIGHT_STEPS === 0) yield;
   }
   const albums: LibraryAlbum[] = [];
   let step = 0;
@@ -121,7 +121,7 @@ export function* groupAlbums(
       );
       for (const album of joinDiscs(parts)) albums.push(album);
     }
-    if (isPause(step++)) yield;
+    if (++step % HEAVY_STEPS === 0) yield;
   }
   return albums;
 }

@@ -1,6 +1,6 @@
 import type { Track } from '@group-music/protocol';
 import { packUints, type Uints } from '../collections.ts';
-import { isPause, type Work } from '../slices.ts';
+import { HEAVY_STEPS, LIGHT_STEPS, type Work } from '../slices.ts';
 import { joinKeys, type Key } from '../text/keys.ts';
 import { isLiveAlbum } from '../text/tags.ts';
 import type { Group } from '../types.ts';
@@ -49,8 +49,9 @@ function* packLists<T>(
   const starts = [0];
   const items: number[] = [];
   for (const row of rows) {
-    for (const item of listOf(row)) items.push(item);
-    if (isPause(starts.push(items.length))) yield;
+    const list = listOf(row);
+    for (let i = 0; i < list.length; i++) items.push(list[i] ?? 0);
+    if (starts.push(items.length) % LIGHT_STEPS === 0) yield;
   }
   return {
     starts: packUints(starts, items.length),
@@ -76,7 +77,7 @@ function* readTracks(tracks: readonly Track[], reader: NameReader) {
     rows.keys.push(songKey(title, artist));
     const isPlain = !title.isVersion && !isLiveAlbum(track.album);
     rows.standings.push(trackStanding(track.title, isPlain));
-    if (isPause((row << 2) | 3)) yield;
+    if (row % HEAVY_STEPS === 0) yield;
   }
   return { tagged, rows };
 }
@@ -102,7 +103,7 @@ function* groupArtists(
       artist.tracks.push(row);
       if (name.key !== names[0]?.key) artist.guestSpots.push(row);
     }
-    if (isPause(row)) yield;
+    if (row % LIGHT_STEPS === 0) yield;
   }
   let row = 0;
   for (const album of albums) {
@@ -119,7 +120,7 @@ function* groupArtists(
         }
       }
     }
-    if (isPause(row++)) yield;
+    if (++row % LIGHT_STEPS === 0) yield;
   }
   return [...artists.values()];
 }
@@ -129,7 +130,7 @@ function* artistRows(artists: readonly LibraryArtist[]): Work<Rows> {
   for (const { name, tracks } of artists) {
     rows.names.push(name.number);
     rows.standings.push(collectionStanding(name.text, tracks.length, true));
-    if (isPause(rows.keys.push(name.key))) yield;
+    if (rows.keys.push(name.key) % LIGHT_STEPS === 0) yield;
   }
   return rows;
 }
@@ -141,7 +142,7 @@ function* albumRows(albums: readonly LibraryAlbum[]): Work<Rows> {
     rows.standings.push(
       collectionStanding(name.text, tracks.length, !name.isVersion),
     );
-    if (isPause(rows.keys.push(key))) yield;
+    if (rows.keys.push(key) % LIGHT_STEPS === 0) yield;
   }
   return rows;
 }

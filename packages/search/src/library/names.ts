@@ -1,12 +1,17 @@
 import { packUints, type Uints, uints } from '../collections.ts';
-import type { Work } from '../slices.ts';
+import { LIGHT_STEPS, type Work } from '../slices.ts';
 import { fold } from '../text/fold.ts';
-import { joinKeys, type Key, NO_KEY, wordKey } from '../text/keys.ts';
+import {
+  addWordKey,
+  joinKeys,
+  type Key,
+  NO_KEY,
+  wordKey,
+} from '../text/keys.ts';
 import { cutCredit, cutTitle, isVersionNote } from '../text/tags.ts';
 import {
   AND,
   FEATURING,
-  isPlain,
   nameWords,
   otherSpellings,
   plainWords,
@@ -31,6 +36,8 @@ export interface Names {
   readonly starts: Uints;
   /** The words for "and", which a query may leave out. */
   readonly connectors: readonly number[];
+  /** For each word, the `letterBit` of every word that follows it somewhere. */
+  readonly followers: Int32Array;
 }
 
 export interface Name {
@@ -51,6 +58,11 @@ export const NO_NAME: Name = {
   parts: [],
 };
 
+/** One of 32 bits for the letter at `index`. Other scripts share them, which costs only time. */
+export function letterBit(text: string, index: number): number {
+  return 1 << (text.charCodeAt(index) & 31);
+}
+
 export function artistsOf(credit: Name): readonly Name[] {
   return credit.parts ?? [credit];
 }
@@ -59,6 +71,7 @@ export function artistsOf(credit: Name): readonly Name[] {
 export class NameReader {
   private readonly words = new Map([['', STOP]]);
   private readonly wordKeys = [NO_KEY];
+  private readonly wordBits = [0];
   private readonly tokens: number[] = [];
   private readonly starts = [0, 0];
   private readonly titles = new Map([['', NO_NAME]]);
@@ -93,17 +106,22 @@ export class NameReader {
 
   *build(): Work<Names> {
     const { vocabulary, numbers } = yield* buildVocabulary(this.words);
-    const unsorted = this.tokens;
+    const { tokens: unsorted, wordBits } = this;
     const tokens = uints(unsorted.length, vocabulary.size << FLAG_BITS);
+    const followers = new Int32Array(vocabulary.size);
+    let previous = STOP;
     for (let i = 0; i < unsorted.length; i++) {
       const token = unsorted[i] ?? 0;
       const word = numbers[token >> FLAG_BITS] ?? 0;
       tokens[i] = (word << FLAG_BITS) | (token & (OPENS | CLOSES));
-      if (i % 4096 === 0) yield;
+      const bit = wordBits[token >> FLAG_BITS] ?? 0;
+      followers[previous] = (followers[previous] ?? 0) | bit;
+      previous = word;
+      if (i % LIGHT_STEPS === 0) yield;
     }
     const starts = packUints(this.starts, tokens.length);
     const connectors = AND.flatMap((word) => vocabulary.find(word) ?? []);
-    return { vocabulary, tokens, starts, connectors };
+    return { vocabulary, tokens, starts, connectors, followers };
   }
 
   /** Its key comes from the artists alone, so "A feat. B" and "A; B" are one credit. */
@@ -129,17 +147,24 @@ export class NameReader {
 
   /** Writes every spelling of a tag whose even pieces are names, and returns the key of the first. */
   private write(pieces: readonly string[], isCredit: boolean): Key {
-    const first = pieces[0] ?? '';
-    if (pieces.length === 1 && isPlain(first)) {
-      return this.writeSpelling([plainWords(first)], isCredit);
+    const words: string[][] = [];
+    const others: string[][] = [];
+    let spellingCount = 0;
+    for (let i = 0; i < pieces.length; i++) {
+      const piece = pieces[i] ?? '';
+      const plain = plainWords(piece);
+      if (plain) {
+        words.push(plain);
+        continue;
+      }
+      const folded = fold(piece);
+      const spellings = otherSpellings(piece, folded);
+      words.push(pieceWords(folded, i));
+      others[i] = spellings;
+      spellingCount = Math.max(spellingCount, spellings.length);
     }
-    const folded = pieces.map(fold);
-    const words = folded.map(pieceWords);
     const key = this.writeSpelling(words, isCredit);
-    const others = folded.map((text, i) =>
-      otherSpellings(pieces[i] ?? '', text),
-    );
-    for (let n = 0; others.some((spellings) => n < spellings.length); n++) {
+    for (let n = 0; n < spellingCount; n++) {
       const respelled = words.map((usual, i) => {
         const other = others[i]?.[n];
         return other === undefined ? usual : pieceWords(other, i);
@@ -150,7 +175,7 @@ export class NameReader {
   }
 
   private writeSpelling(pieces: readonly string[][], isCredit: boolean): Key {
-    const tokens = this.tokens;
+    const { tokens, wordKeys, words: numbers } = this;
     let key = NO_KEY;
     for (let piece = 0; piece < pieces.length; piece++) {
       const words = pieces[piece] ?? [];
@@ -158,25 +183,24 @@ export class NameReader {
       const lastOpening = isCredit && words[0] === 'the' ? 1 : 0;
       const closes = isName || piece === pieces.length - 1;
       for (let i = 0; i < words.length; i++) {
-        const word = this.number(words[i] ?? '');
+        const text = words[i] ?? '';
+        const word = numbers.get(text) ?? this.addWord(text);
         let token = word << FLAG_BITS;
         if (isName && i <= lastOpening) token |= OPENS;
         if (closes && i === words.length - 1) token |= CLOSES;
         tokens.push(token);
-        const next = this.wordKeys[word] ?? NO_KEY;
-        key = key === NO_KEY ? next : joinKeys(key, next);
+        key = addWordKey(key, wordKeys[word] ?? NO_KEY);
       }
     }
     tokens.push(STOP);
     return key;
   }
 
-  private number(word: string): number {
-    let number = this.words.get(word);
-    if (number === undefined) {
-      number = this.wordKeys.push(wordKey(SAME_WORD.get(word) ?? word)) - 1;
-      this.words.set(word, number);
-    }
+  private addWord(word: string): number {
+    const number = this.wordKeys.push(wordKey(SAME_WORD.get(word) ?? word)) - 1;
+    this.words.set(word, number);
+    // Any word may come after a connector that was left out.
+    this.wordBits.push(AND.includes(word) ? ~0 : letterBit(word, 0));
     return number;
   }
 }

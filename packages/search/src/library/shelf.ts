@@ -1,5 +1,5 @@
 import { packUints, type Uints, uints } from '../collections.ts';
-import { isPause, type Work } from '../slices.ts';
+import { LIGHT_STEPS, type Work } from '../slices.ts';
 import type { Key } from '../text/keys.ts';
 import { CLOSES, FLAG_BITS, type Names, OPENS, STOP } from './names.ts';
 
@@ -32,14 +32,8 @@ export interface Shelf {
   readonly chains: Uints;
 }
 
-export function rowsWithKey(shelf: Shelf, key: Key): number[] {
-  const { buckets, chains, keys } = shelf;
-  const rows: number[] = [];
-  let next = buckets[key & (buckets.length - 1)] ?? 0;
-  for (; next !== 0; next = chains[next - 1] ?? 0) {
-    if (keys[next - 1] === key) rows.push(next - 1);
-  }
-  return rows;
+export function countPostings(shelf: Shelf, from: number, to: number): number {
+  return (shelf.postingStarts[to] ?? 0) - (shelf.postingStarts[from] ?? 0);
 }
 
 function* hashKeys(keys: readonly Key[]) {
@@ -50,7 +44,7 @@ function* hashKeys(keys: readonly Key[]) {
     const bucket = (keys[row] ?? 0) & (buckets.length - 1);
     chains[row] = buckets[bucket] ?? 0;
     buckets[bucket] = row + 1;
-    if (row % 4096 === 0) yield;
+    if (row % LIGHT_STEPS === 0) yield;
   }
   return { buckets, chains };
 }
@@ -64,10 +58,11 @@ function* invert(rows: Rows, { vocabulary, tokens, starts }: Names) {
     const end = (starts[name + 1] ?? 0) - 1;
     for (let i = starts[name] ?? 0; i < end; i++) {
       const word = (tokens[i] ?? 0) >> FLAG_BITS;
-      if (word !== STOP) cursors[word] = (cursors[word] ?? 0) + 1;
+      cursors[word] = (cursors[word] ?? 0) + 1;
     }
-    if (isPause(cell >> 3)) yield;
+    if (cell % LIGHT_STEPS === 0) yield;
   }
+  cursors[STOP] = 0;
   let total = 0;
   for (let word = 0; word < cursors.length; word++) {
     const count = cursors[word] ?? 0;
@@ -90,7 +85,7 @@ function* invert(rows: Rows, { vocabulary, tokens, starts }: Names) {
       cursors[token >> FLAG_BITS] = at + 1;
       postings[at] = place | (token & (OPENS | CLOSES));
     }
-    if (isPause(cell >> 3)) yield;
+    if (cell % LIGHT_STEPS === 0) yield;
   }
   return { postings, postingStarts };
 }

@@ -1,5 +1,5 @@
-import { append, packUints, type Uints } from '../collections.ts';
-import type { Work } from '../slices.ts';
+import { append, packUints, type Uints, uints } from '../collections.ts';
+import { LIGHT_STEPS, type Work } from '../slices.ts';
 
 /** Stands before and after each word in `text`, and sorts below every letter. */
 export const WORD_END = '\0';
@@ -10,6 +10,17 @@ export interface WordRange {
   readonly to: number;
 }
 
+const LAST_ASCII = 127;
+const PAIR_COUNT = (LAST_ASCII + 1) ** 2;
+
+/** Numbers the first two letters of a word in their order. What is not ASCII shares the last place. */
+function pairOf(word: string): number {
+  const first = word.charCodeAt(0) | 0;
+  const second = word.charCodeAt(1) | 0;
+  if (first >= LAST_ASCII) return PAIR_COUNT - 1;
+  return (first << 7) | Math.min(second, LAST_ASCII);
+}
+
 /**
  * A library's distinct words in sorted order, so those with one beginning are neighbours. A word's
  * number is its place. They share one string, which is small and which `indexOf` scans natively.
@@ -18,11 +29,24 @@ export class Vocabulary {
   readonly text: string;
   readonly size: number;
   private readonly starts: Uints;
+  /** The first word for each `pairOf`, which saves most steps of a binary search. */
+  private readonly pairStarts: Uints;
 
-  constructor(sorted: readonly string[], starts: readonly number[]) {
+  constructor(
+    sorted: readonly string[],
+    starts: readonly number[],
+    pairs: ReadonlyMap<number, number>,
+  ) {
     this.text = ['', ...sorted, ''].join(WORD_END);
     this.size = sorted.length;
     this.starts = packUints(starts, this.text.length);
+    this.pairStarts = uints(PAIR_COUNT + 1, this.size);
+    let filled = 0;
+    for (const [pair, word] of pairs) {
+      this.pairStarts.fill(word, filled, pair + 1);
+      filled = pair + 1;
+    }
+    this.pairStarts.fill(this.size, filled);
   }
 
   start(word: number): number {
@@ -50,11 +74,14 @@ export class Vocabulary {
     return low;
   }
 
-  /** The first word from `low` on that does not sort before `prefix`. */
-  seek(prefix: string, low = 0, high = this.size): number {
-    const { text } = this;
-    const starts = this.starts;
+  /** The first word that does not sort before `prefix`. */
+  seek(prefix: string): number {
+    const { text, starts, pairStarts } = this;
     const { length } = prefix;
+    const pair = pairOf(prefix);
+    let low = pairStarts[pair] ?? 0;
+    let high = pairStarts[pair + 1] ?? 0;
+    if (length === 1 && pair < PAIR_COUNT - 1) return low;
     while (low < high) {
       const middle = (low + high) >> 1;
       const start = starts[middle] ?? 0;
@@ -65,7 +92,7 @@ export class Vocabulary {
   }
 
   begins(word: number, prefix: string): boolean {
-    return word < this.size && this.text.startsWith(prefix, this.start(word));
+    return word < this.size && this.text.startsWith(prefix, this.starts[word]);
   }
 
   find(spelling: string): number | undefined {
@@ -77,7 +104,7 @@ export class Vocabulary {
   startingWith(prefix: string): WordRange {
     const from = this.seek(prefix);
     if (!this.begins(from, prefix)) return { from, to: from };
-    return { from, to: this.seek(`${prefix}\uffff`, from) };
+    return { from, to: this.seek(`${prefix}\uffff`) };
   }
 }
 
@@ -86,21 +113,27 @@ export function* buildVocabulary(
   words: ReadonlyMap<string, number>,
 ): Work<{ vocabulary: Vocabulary; numbers: Uint32Array }> {
   // One sort of everything would overrun a slice.
-  const byInitial = new Map<string, string[]>();
-  for (const word of words.keys()) append(byInitial, word.charAt(0), word);
+  const byPair = new Map<number, string[]>();
+  let step = 0;
+  for (const word of words.keys()) {
+    append(byPair, pairOf(word), word);
+    if (++step % LIGHT_STEPS === 0) yield;
+  }
 
   const sorted: string[] = [];
   const starts = [1];
+  const pairs = new Map<number, number>();
   const numbers = new Uint32Array(words.size);
   let end = 1;
-  for (const initial of [...byInitial.keys()].sort()) {
-    yield;
-    for (const word of byInitial.get(initial)?.sort() ?? []) {
+  for (const pair of new Uint16Array(byPair.keys()).sort()) {
+    pairs.set(pair, sorted.length);
+    for (const word of byPair.get(pair)?.sort() ?? []) {
       numbers[words.get(word) ?? 0] = sorted.length;
       sorted.push(word);
       end += word.length + 1;
       starts.push(end);
     }
+    yield;
   }
-  return { vocabulary: new Vocabulary(sorted, starts), numbers };
+  return { vocabulary: new Vocabulary(sorted, starts, pairs), numbers };
 }

@@ -1,6 +1,5 @@
 import type { Track } from '@group-music/protocol';
 import type { Library } from '../library/library.ts';
-import { rowsWithKey } from '../library/shelf.ts';
 import type { Key } from '../text/keys.ts';
 import type { Group } from '../types.ts';
 
@@ -12,7 +11,7 @@ export interface Links {
   readonly base: number;
   /** For each row, the address of the one row that stands for its song, artist or album. */
   readonly slots: Int32Array;
-  /** 1 where another row, in any library, has had the same key. */
+  /** 1 where another row, in any library, has the same key. */
   readonly shared: Uint8Array;
 }
 
@@ -59,9 +58,12 @@ export function placesWithKey(
   key: Key,
 ): Place[] {
   const places: Place[] = [];
-  for (const member of members) {
-    for (const row of rowsWithKey(member.shelves[group], key)) {
-      places.push({ member, row });
+  const low = key | 0;
+  for (let i = 0, member = members[0]; member; member = members[++i]) {
+    const { buckets, chains, keys } = member.shelves[group];
+    let next = buckets[low & (buckets.length - 1)] ?? 0;
+    for (; next !== 0; next = chains[next - 1] ?? 0) {
+      if (keys[next - 1] === key) places.push({ member, row: next - 1 });
     }
   }
   return places;

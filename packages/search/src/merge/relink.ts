@@ -1,7 +1,14 @@
-import { isPause, type Work } from '../slices.ts';
-import type { Key } from '../text/keys.ts';
+import type { Shelf } from '../library/shelf.ts';
+import { HEAVY_STEPS, LIGHT_STEPS, type Work } from '../slices.ts';
+import { type Key, NO_KEY } from '../text/keys.ts';
 import type { Group } from '../types.ts';
-import { GROUPS, type Links, type Member, placesWithKey } from './member.ts';
+import {
+  GROUPS,
+  type Links,
+  type Member,
+  type Place,
+  placesWithKey,
+} from './member.ts';
 import { toRecordings } from './recordings.ts';
 
 /** Copies of the links that will change, so that searches see none of it until `applyLinks`. */
@@ -17,13 +24,8 @@ function draftOf(changes: LinkChanges, links: Links): Links {
   return draft;
 }
 
-function linkKey(
-  members: readonly Member[],
-  group: Group,
-  key: Key,
-  changes: LinkChanges,
-): void {
-  const places = placesWithKey(members, group, key);
+/** Gives one slot to the rows of one key, or for tracks, to each recording among them. */
+function link(group: Group, places: Place[], changes: LinkChanges): void {
   const isShared = places.length > 1;
   for (const same of group === 'tracks' ? toRecordings(places) : [places]) {
     let slot: number | undefined;
@@ -36,19 +38,28 @@ function linkKey(
   }
 }
 
-/** True when a second row has the key. Most have none, so this path allocates nothing. */
-function isRepeated(shelves: readonly Member['shelves'][Group][], key: Key) {
-  let count = 0;
-  const low = key | 0;
-  for (let i = 0; i < shelves.length; i++) {
-    const shelf = shelves[i];
-    if (!shelf) continue;
-    let next = shelf.buckets[low & (shelf.buckets.length - 1)] ?? 0;
-    for (; next !== 0; next = shelf.chains[next - 1] ?? 0) {
-      if (shelf.keys[next - 1] === key && ++count > 1) return true;
+/** Marks the rows of `shelf` whose key another row has, there or on one of `shelves`. */
+function* findRepeated(shelf: Shelf, shelves: readonly Shelf[]) {
+  const lowBits = new Int32Array(shelf.keys);
+  const repeated = new Uint8Array(shelf.size);
+  for (const other of shelves) {
+    const { buckets, chains, keys } = other;
+    const mask = buckets.length - 1;
+    for (let from = 0; from < shelf.size; from += LIGHT_STEPS) {
+      const to = Math.min(from + LIGHT_STEPS, shelf.size);
+      for (let row = from; row < to; row++) {
+        let next = buckets[(lowBits[row] ?? 0) & mask] ?? 0;
+        for (; next !== 0; next = chains[next - 1] ?? 0) {
+          if (keys[next - 1] !== shelf.keys[row]) continue;
+          if (other === shelf && next - 1 === row) continue;
+          repeated[row] = 1;
+          break;
+        }
+      }
+      yield;
     }
   }
-  return false;
+  return repeated;
 }
 
 /**
@@ -62,20 +73,23 @@ export function* planLinks(
 ): Work<LinkChanges> {
   const changes: LinkChanges = new Map();
   for (const group of GROUPS) {
-    const shelves = members.map((member) => member.shelves[group]);
     const stale = new Set<Key>();
-    const { shared } = left?.links[group] ?? {};
-    left?.shelves[group].keys.forEach((key, row) => {
-      if (shared?.[row]) stale.add(key);
-    });
-    let step = 0;
-    for (const key of arrived?.shelves[group].keys ?? []) {
-      if (isRepeated(shelves, key)) stale.add(key);
-      if (isPause(step++)) yield;
+    const addStale = ({ keys }: Shelf, marks: Uint8Array) => {
+      let row = marks.indexOf(1);
+      for (; row !== -1; row = marks.indexOf(1, row + 1)) {
+        stale.add(keys[row] ?? NO_KEY);
+      }
+    };
+    if (left) addStale(left.shelves[group], left.links[group].shared);
+    if (arrived) {
+      const shelf = arrived.shelves[group];
+      const shelves = members.map((member) => member.shelves[group]);
+      addStale(shelf, yield* findRepeated(shelf, shelves));
     }
+    let step = 0;
     for (const key of stale) {
-      linkKey(members, group, key, changes);
-      if (isPause(step++)) yield;
+      if (step++ % HEAVY_STEPS === 0) yield;
+      link(group, placesWithKey(members, group, key), changes);
     }
   }
   return changes;

@@ -1,12 +1,14 @@
 import { compareText } from '../collections.ts';
 import { TYPED_ACCENT } from '../library/standing.ts';
-import { keyAt, type Member, type Place, slotAt } from '../merge/member.ts';
+import { type Member, type Place, slotAt } from '../merge/member.ts';
+import type { Key } from '../text/keys.ts';
 import type { Group } from '../types.ts';
 
 export interface Hit extends Place {
   readonly points: number;
   /** Orders hits of equal points: see `standing.ts`. */
   readonly detail: number;
+  readonly key: Key;
 }
 
 /** Below any score, and still a small integer, which interpreters compare fastest. */
@@ -35,11 +37,17 @@ export class BestHits {
     this.hasTypedAccent = hasTypedAccent;
   }
 
+  admits(points: number, detail: number): boolean {
+    return points === this.floorPoints
+      ? detail >= this.floorDetail
+      : points > this.floorPoints;
+  }
+
   offer(member: Member, row: number, points: number, detail: number): void {
-    if (points < this.floorPoints) return;
-    if (points === this.floorPoints && detail < this.floorDetail) return;
+    if (!this.admits(points, detail)) return;
     const accent = this.hasTypedAccent?.({ member, row }) ? TYPED_ACCENT : 0;
-    const hit = { member, row, points, detail: detail | accent };
+    const key = member.shelves[this.group].keys[row] ?? 0;
+    const hit = { member, row, points, detail: detail | accent, key };
     if (this.hits.push(hit) > this.limit * 2) this.best();
   }
 
@@ -50,7 +58,7 @@ export class BestHits {
       (a, b) =>
         b.points - a.points ||
         b.detail - a.detail ||
-        keyAt(group, a) - keyAt(group, b) ||
+        a.key - b.key ||
         compareText(a.member.ownerId, b.member.ownerId) ||
         a.row - b.row,
     );

@@ -1,8 +1,9 @@
 import { fold, isAscii, isUnspaced } from '../text/fold.ts';
 import { foldLong, SYMBOL_LETTERS } from '../text/words.ts';
 import type { TextRange } from '../types.ts';
+import { isWhole } from './points.ts';
 import type { Term } from './terms.ts';
-import { canHaveTypo, likeness } from './typos.ts';
+import { typoGrade } from './typos.ts';
 
 /** One character as it is seen, with its accents, which a highlight never cuts through. */
 interface Glyph extends TextRange {
@@ -58,21 +59,17 @@ function startsWord(glyphs: readonly Glyph[], at: number): boolean {
 }
 
 /** Where the word at this glyph ends, if it is one typo from the term. */
-function endOfTypo(glyphs: readonly Glyph[], first: number, term: string) {
+function endOfTypo(glyphs: readonly Glyph[], first: number, term: Term) {
   let word = '';
   let end = first;
   for (; glyphs[end]?.isLetter; end++) word += glyphs[end]?.spellings.at(-1);
-  const like = likeness(term, word);
-  if (!like) return undefined;
-  return like === 'word' ? end : Math.min(end, first + term.length);
+  const grade = typoGrade(term, word);
+  if (grade === 0) return undefined;
+  return isWhole(grade) ? end : Math.min(end, first + term.text.length);
 }
 
 /** The letters of `text` that the terms match, as ranges in order and apart. */
-export function highlight(
-  text: string,
-  terms: readonly Term[],
-  forgiving: boolean,
-): TextRange[] {
+export function highlight(text: string, terms: readonly Term[]): TextRange[] {
   const glyphs = toGlyphs(text);
   const lit = new Uint8Array(glyphs.length);
   let previousEnd: number | undefined;
@@ -97,15 +94,15 @@ export function highlight(
     return best !== undefined;
   }
 
-  for (const { text: term, synonyms } of terms) {
-    const isLit = [term, ...synonyms].some((word) =>
+  for (const term of terms) {
+    const isLit = [term.text, ...term.synonyms].some((word) =>
       light((at) => {
         const end = endOfMatch(glyphs, at, word);
-        const isCut = word !== term && glyphs[end ?? 0]?.isLetter;
+        const isCut = word !== term.text && glyphs[end ?? 0]?.isLetter;
         return isCut ? undefined : end;
       }, isUnspaced(word)),
     );
-    if (!isLit && forgiving && canHaveTypo(term, terms.length)) {
+    if (!isLit && term.isForgiven) {
       light((at) => endOfTypo(glyphs, at, term), false);
     }
   }

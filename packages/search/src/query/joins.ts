@@ -1,4 +1,5 @@
-import type { Vocabulary, WordRange } from '../library/vocabulary.ts';
+import { letterBit, type Names } from '../library/names.ts';
+import type { WordRange } from '../library/vocabulary.ts';
 
 /** The ways to spell the rest of a term with whole words of a library. */
 export interface Join {
@@ -16,7 +17,7 @@ const MIN_LENGTH = 3;
 
 /** How a term reads as two or more words, if it does. The last may be `unfinished`. */
 export function findJoin(
-  vocabulary: Vocabulary,
+  { vocabulary, followers }: Names,
   term: string,
   unfinished: boolean,
 ): Join | undefined {
@@ -32,12 +33,13 @@ export function findJoin(
     for (let end = offset + 1; end <= term.length; end++) {
       const piece = term.slice(offset, end);
       if (!vocabulary.begins(word, piece)) {
-        word = vocabulary.seek(piece, word);
+        word = vocabulary.seek(piece);
         if (!vocabulary.begins(word, piece)) break;
       }
       const isWord = vocabulary.length(word) === piece.length;
       if (end < term.length) {
-        const rest = isWord ? joinFrom(end) : undefined;
+        const mayGoOn = (followers[word] ?? 0) & letterBit(term, end);
+        const rest = isWord && mayGoOn ? joinFrom(end) : undefined;
         if (rest) steps.set(word, rest);
       } else if (offset > 0) {
         if (isWord) whole = word;
@@ -54,24 +56,41 @@ export function findJoin(
   return joinFrom(0);
 }
 
+/** Every word that a join can end with. */
+export function lastWords(first: Join): WordRange[] {
+  const joins = new Set([first]);
+  for (const join of joins) {
+    for (const rest of join.steps.values()) joins.add(rest);
+  }
+  return [...joins].map(({ endings }) => endings);
+}
+
 /** Words of which a row must have one to hold the join, chosen to be as rare as they can be. */
 export function rarestWords(
-  join: Join,
-  count: (words: readonly WordRange[]) => number,
-  known = new Map<Join, WordRange[]>(),
+  first: Join,
+  count: (from: number, to: number) => number,
 ): WordRange[] {
-  let words = known.get(join);
-  if (!words) {
-    const found = new Set([join.endings]);
-    for (const [word, rest] of join.steps) {
-      const first = [{ from: word, to: word + 1 }];
-      const later = rarestWords(rest, count, known);
-      for (const range of count(first) < count(later) ? first : later) {
-        found.add(range);
+  const costs = new Map<Join, number>();
+  function costOf(join: Join): number {
+    let cost = costs.get(join);
+    if (cost === undefined) {
+      cost = count(join.endings.from, join.endings.to);
+      for (const [word, rest] of join.steps) {
+        cost += Math.min(count(word, word + 1), costOf(rest));
       }
+      costs.set(join, cost);
     }
-    words = [...found];
-    known.set(join, words);
+    return cost;
+  }
+
+  const words: WordRange[] = [];
+  const pending = new Set([first]);
+  for (const join of pending) {
+    if (join.endings !== NO_WORDS) words.push(join.endings);
+    for (const [word, rest] of join.steps) {
+      if (count(word, word + 1) >= costOf(rest)) pending.add(rest);
+      else words.push({ from: word, to: word + 1 });
+    }
   }
   return words;
 }

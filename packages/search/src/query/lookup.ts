@@ -1,27 +1,32 @@
+import type { Library } from '../library/library.ts';
+import { countPostings, type Shelf } from '../library/shelf.ts';
 import type { Vocabulary, WordRange } from '../library/vocabulary.ts';
 import { isUnspaced } from '../text/fold.ts';
-import { findJoin, type Join } from './joins.ts';
+import { findJoin, type Join, lastWords, rarestWords } from './joins.ts';
 import { GRADE, GRADE_BITS, GRADE_MASK } from './points.ts';
 import type { Term } from './terms.ts';
-import { canHaveTypo, wordsOneTypoAway } from './typos.ts';
+import { nearWords } from './typos.ts';
 
 /** "dontst" may be "Don't Stop" being typed, but "them" is not meant for "The Man". */
 const MIN_UNFINISHED_JOIN = 6;
 /** "r e m" is three terms for one word. A code has room for this many. */
 const MAX_SPAN = 15;
 
-interface GradedRange extends WordRange {
+export interface GradedRange extends WordRange {
   readonly grade: number;
 }
 
 /** What one term matches in one library's vocabulary. */
 export interface TermLookup {
   readonly term: Term;
+  /** A row that matches has a word from one of these. The best grades come first. */
   readonly ranges: GradedRange[];
   /** For each word: its grade, and above that, how many of the next terms it takes in too. */
   readonly codes: Uint8Array;
   /** The ways in which the term is several words with the spaces left out. */
   readonly join: Join | undefined;
+  /** A row that holds the join has a word from each of these. */
+  readonly joinNeeds: readonly GradedRange[][];
 }
 
 function mark(
@@ -66,25 +71,39 @@ function markInsides(lookup: TermLookup, vocabulary: Vocabulary): void {
   }
 }
 
+function needsOf(join: Join, tracks: Shelf): GradedRange[][] {
+  return [
+    rarestWords(join, (from, to) => countPostings(tracks, from, to)),
+    [...join.steps.keys()].map(only),
+    lastWords(join),
+  ].map((words) =>
+    words.map(({ from, to }) => ({ from, to, grade: GRADE.piece })),
+  );
+}
+
+/** Pieces lead, since a row that holds a join may earn more than its other words tell. */
+function bestFirst(a: GradedRange, b: GradedRange): number {
+  return (b.grade || GRADE.word + 1) - (a.grade || GRADE.word + 1);
+}
+
 /** Looks up a term by itself, the weaker grades first, so that the better ones overwrite them. */
-function lookUpTerm(
-  vocabulary: Vocabulary,
-  term: Term,
-  termCount: number,
-  forgiving: boolean,
-): TermLookup {
-  const { text } = term;
-  const unfinished = forgiving || text.length >= MIN_UNFINISHED_JOIN;
+function lookUpTerm({ names, shelves }: Library, term: Term): TermLookup {
+  const { vocabulary } = names;
+  const { text, isForgiven } = term;
+  const unfinished = isForgiven || text.length >= MIN_UNFINISHED_JOIN;
+  const join = findJoin(names, text, unfinished);
+  const joinNeeds = join ? needsOf(join, shelves.tracks) : [];
   const lookup: TermLookup = {
     term,
-    ranges: [],
+    ranges: [...(joinNeeds[0] ?? [])],
     codes: new Uint8Array(vocabulary.size),
-    join: findJoin(vocabulary, text, unfinished),
+    join,
+    joinNeeds,
   };
-  if (forgiving && canHaveTypo(text, termCount)) {
-    for (const [word, like] of wordsOneTypoAway(vocabulary, text)) {
-      mark(lookup, only(word), like === 'word' ? GRADE.typo : GRADE.typoStart);
-    }
+  if (isForgiven) {
+    nearWords(vocabulary, term).forEach((grade, word) => {
+      mark(lookup, only(word), grade);
+    });
   }
   if (isUnspaced(text)) markInsides(lookup, vocabulary);
   markWords(lookup, vocabulary, text, vocabulary.startingWith(text));
@@ -93,35 +112,56 @@ function lookUpTerm(
     const grade = text === 'a' || text === 'an' ? GRADE.start : GRADE.word;
     if (word !== undefined) mark(lookup, only(word), grade);
   }
+  lookup.ranges.sort(bestFirst);
   return lookup;
 }
 
-/** Marks the words that were typed in pieces: "sun flower" for "Sunflower". */
-function markSplitWords(vocabulary: Vocabulary, lookups: TermLookup[]): void {
-  lookups.forEach((first, index) => {
-    let text = first.term.text;
-    const pieces = [first];
-    for (const next of lookups.slice(index + 1, index + 1 + MAX_SPAN)) {
-      text += next.term.text;
+/** Marks the words that were typed in pieces, "sun flower" for "Sunflower", on copies of the lookups. */
+function withSplitWords(
+  vocabulary: Vocabulary,
+  alone: readonly TermLookup[],
+): TermLookup[] {
+  const lookups = [...alone];
+  for (let first = 0; first < alone.length - 1; first++) {
+    let text = alone[first]?.term.text ?? '';
+    for (
+      let span = 1;
+      span <= MAX_SPAN && first + span < alone.length;
+      span++
+    ) {
+      text += alone[first + span]?.term.text;
       const range = vocabulary.startingWith(text);
       if (range.from === range.to) break;
-      pieces.push(next);
-      pieces.forEach((piece, i) => {
-        const span = i === 0 ? pieces.length - 1 : 0;
-        markWords(piece, vocabulary, text, range, span);
+      lookups.slice(first, first + span + 1).forEach((piece, i) => {
+        const { ranges, codes } = piece;
+        const copy = { ...piece, ranges: [...ranges], codes: codes.slice() };
+        markWords(copy, vocabulary, text, range, i === 0 ? span : 0);
+        copy.ranges.sort(bestFirst);
+        lookups[first + i] = copy;
       });
     }
-  });
+  }
+  return lookups;
 }
 
-export function lookUp(
-  vocabulary: Vocabulary,
-  terms: readonly Term[],
-  forgiving: boolean,
-): TermLookup[] {
-  const lookups = terms.map((term) =>
-    lookUpTerm(vocabulary, term, terms.length, forgiving),
-  );
-  markSplitWords(vocabulary, lookups);
-  return lookups;
+/** Enough for the terms of one query, strict and forgiven. */
+const REMEMBERED_TERMS = 12;
+
+/** A keystroke changes one term, so each library remembers what the others matched. */
+const remembered = new WeakMap<Library, Map<string, TermLookup>>();
+
+export function lookUp(library: Library, terms: readonly Term[]): TermLookup[] {
+  const recent = remembered.get(library) ?? new Map<string, TermLookup>();
+  remembered.set(library, recent);
+  const alone = terms.map((term) => {
+    const lookup = recent.get(term.id) ?? lookUpTerm(library, term);
+    recent.delete(term.id);
+    recent.set(term.id, lookup);
+    return lookup;
+  });
+  for (const oldest of recent.keys()) {
+    if (recent.size <= REMEMBERED_TERMS) break;
+    recent.delete(oldest);
+  }
+  return withSplitWords(library.names.vocabulary, alone);
 }

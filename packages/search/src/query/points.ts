@@ -1,12 +1,17 @@
 import { CLOSES, OPENS } from '../library/names.ts';
 
-/** How well a term matches a word, the worst first. 0 is no match. */
+/** How well a term matches a word, the worst first. */
 export const GRADE = {
+  /** Part of a join, which its neighbours make a match or not. */
+  piece: 0,
   typoStart: 1,
+  /** A wrong or extra letter. */
   typo: 2,
-  inside: 3,
-  start: 4,
-  word: 5,
+  /** A swapped or missing letter, which far fewer words are by chance. */
+  slip: 3,
+  inside: 4,
+  start: 5,
+  word: 6,
 } as const;
 export const GRADE_BITS = 3;
 export const GRADE_MASK = (1 << GRADE_BITS) - 1;
@@ -15,11 +20,20 @@ export const GRADE_MASK = (1 << GRADE_BITS) - 1;
 export const TYPO_COST = 1 << 14;
 
 /** What a term earns, by grade. */
-export const TERM_POINTS = [0, -TYPO_COST, 16 - TYPO_COST, -16, 0, 16];
+export const TERM_POINTS = [
+  0,
+  -TYPO_COST,
+  16 - TYPO_COST,
+  17 - TYPO_COST,
+  -16,
+  0,
+  16,
+];
 
-/** For a row's own name, its artist and its album. Together less than one grade is worth. */
+/** For a row's own name, its artist and its album. Less than one grade is worth. */
 const FIELD_POINTS = [8, 4, 0];
-const EXACT_NAME = 32;
+/** For a run that is the whole name: enough that any exact name beats any other whole words. */
+const EXACT_NAME_POINTS = [40, 34, 9];
 /** More than a run can earn, so that words in their order beat the same words scattered. */
 const RUN_COST = 50;
 /** For an optional term that a row lacks: no better than its worst match. */
@@ -35,9 +49,15 @@ export function runPoints(
   isWholeWords: boolean,
 ): number {
   const isExact = isWholeWords && edges === (OPENS | CLOSES);
-  return (FIELD_POINTS[field] ?? 0) + (isExact ? EXACT_NAME : 0) - RUN_COST;
+  return ((isExact ? EXACT_NAME_POINTS : FIELD_POINTS)[field] ?? 0) - RUN_COST;
+}
+
+/** The most that a row can earn with these points for its terms: one run, in its own name. */
+export function mostPoints(termPoints: number, termCount: number): number {
+  const isWholeWords = termPoints >= termCount * (TERM_POINTS[GRADE.word] ?? 0);
+  return termPoints + runPoints(0, OPENS | CLOSES, isWholeWords);
 }
 
 export function isWhole(grade: number): boolean {
-  return grade === GRADE.word || grade === GRADE.typo;
+  return grade === GRADE.word || grade === GRADE.typo || grade === GRADE.slip;
 }

@@ -38,10 +38,12 @@ export class RowScorer {
   score({ names, width }: Shelf, row: number): boolean {
     const { tokens, starts } = this.names;
     const lookups = this.lookups;
+    const shift = FLAG_BITS;
     this.points = this.openings = this.typos = 0;
     let term = 0;
     for (let lookup = lookups[0]; lookup; lookup = lookups[term]) {
-      const { codes, join } = lookup;
+      const { codes } = lookup;
+      const joinStarts = lookup.join?.steps;
       let end = term;
       let points = MISSING_TERM;
       let typos = 0;
@@ -50,10 +52,10 @@ export class RowScorer {
         const name = names[row * width + field] ?? 0;
         const stop = (starts[name + 1] ?? 0) - 1;
         for (let at = starts[name] ?? 0; at < stop; at++) {
-          const token = tokens[at] ?? 0;
-          const word = token >> FLAG_BITS;
-          if (codes[word] === 0 && !join?.steps.has(word)) continue;
+          const word = (tokens[at] ?? 0) >> shift;
+          if (codes[word] === 0 && !joinStarts?.has(word)) continue;
           if (!this.run(term, at, field)) continue;
+          const token = tokens[at] ?? 0;
           const gain =
             end === term
               ? 1

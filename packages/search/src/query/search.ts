@@ -1,106 +1,71 @@
-import {
-  GROUPS,
-  type Member,
-  namesakesOf,
-  type Place,
-  trackAt,
-} from '../merge/member.ts';
+import { namesakesOf } from '../merge/member.ts';
 import type { Roster } from '../merge/roster.ts';
 import { toAlbum, toArtist, toSongs } from '../merge/views.ts';
-import { isAscii } from '../text/fold.ts';
 import type { Catalog, Group } from '../types.ts';
-import { BestHits } from './best-hits.ts';
 import { highlight } from './highlight.ts';
-import { lookUp } from './lookup.ts';
-import { scanShelf } from './scan.ts';
-import { asTyped, parseQuery, type Query } from './terms.ts';
-
-const LETTERS_PER_TYPO = 5;
+import { findMatches, type Matches } from './matches.ts';
+import { parseQuery, type Query } from './terms.ts';
 
 /** On equal points an artist leads, since their page holds the songs too. */
 const GROUP_PRIORITY: readonly Group[] = ['artists', 'tracks', 'albums'];
 
-function textAt(group: Group, place: Place): string {
-  const { member, row } = place;
-  if (group === 'artists') return member.artistNames[row] ?? '';
-  if (group === 'albums') {
-    return `${member.albumNames[row]} ${member.albumCredits[row]}`;
-  }
-  const { title, artist, album } = trackAt(place);
-  return `${title} ${artist} ${album}`;
+/** Longer lists of first letters are asked for too seldom to be worth their memory. */
+const MAX_REMEMBERED_ROWS = 100;
+
+/** Every search starts with one, and it matches up to half the catalogue. */
+function isFirstLetter({ terms }: Query): boolean {
+  return terms.length === 1 && /^[a-z]$/.test(terms[0]?.text ?? '');
 }
 
-function accentCheck(group: Group, { accented }: Query) {
-  if (accented.length === 0) return undefined;
-  return (place: Place) => {
-    const text = textAt(group, place);
-    if (isAscii(text)) return false;
-    const typed = asTyped(text);
-    return accented.every((word) => typed.includes(word));
-  };
-}
+export function createSearch(roster: Roster) {
+  const firstLetters = new Map<string, Matches>();
+  /** A space or an apostrophe leaves the terms as they were. */
+  let latest: { key: string; matches: Matches } | undefined;
 
-function findHits(
-  members: readonly Member[],
-  slotCount: number,
-  query: Query,
-  limit: number,
-  forgiving: boolean,
-): Record<Group, BestHits> {
-  const hitsOf = (group: Group) =>
-    new BestHits(group, limit, accentCheck(group, query));
-  const found = {
-    tracks: hitsOf('tracks'),
-    artists: hitsOf('artists'),
-    albums: hitsOf('albums'),
-  };
-  const letters = query.terms.reduce((sum, { text }) => sum + text.length, 0);
-  const maxTypos = Math.max(1, Math.floor(letters / LETTERS_PER_TYPO));
-  const counted = new Uint8Array(slotCount);
-  for (const member of members) {
-    const lookups = lookUp(member.names.vocabulary, query.terms, forgiving);
-    for (const group of GROUPS) {
-      const hits = found[group];
-      scanShelf({ member, group, lookups, maxTypos, hits, counted });
-    }
-  }
-  return found;
-}
-
-export function createSearch(roster: Roster): Catalog['search'] {
-  return (input, { ownerId, limit = Number.POSITIVE_INFINITY } = {}) => {
-    const query = parseQuery(input);
-    const members = roster.within(ownerId);
+  function match(query: Query, ownerId: string | undefined, limit: number) {
+    const words = query.terms.map(({ id }) => id);
+    const key = JSON.stringify([words, query.accented, ownerId, limit]);
+    if (latest?.key === key) return latest.matches;
     const slotCount = Math.max(0, ...roster.members.map(({ end }) => end));
+    const scope = { members: roster.within(ownerId), slotCount, limit };
+    const matches = firstLetters.get(key) ?? findMatches(scope, query);
+    if (isFirstLetter(query) && limit <= MAX_REMEMBERED_ROWS) {
+      firstLetters.set(key, matches);
+    }
+    latest = { key, matches };
+    return matches;
+  }
+
+  /** Call when a library changes. */
+  function forget(): void {
+    firstLetters.clear();
+    latest = undefined;
+  }
+
+  const search: Catalog['search'] = (input, options = {}) => {
+    const { ownerId, limit = Number.POSITIVE_INFINITY } = options;
     // Even with no rows wanted, the best of each group decides their order.
-    const kept = Math.max(1, limit);
-
-    let found = findHits(members, slotCount, query, kept, false);
-    const forgiving = GROUPS.every((group) => found[group].total === 0);
-    if (forgiving) found = findHits(members, slotCount, query, kept, true);
-
-    const best = {
-      tracks: found.tracks.best(),
-      artists: found.artists.best(),
-      albums: found.albums.best(),
-    };
+    const { best, totals, terms, isApproximate } = match(
+      parseQuery(input),
+      ownerId,
+      Math.max(1, limit),
+    );
+    const members = roster.within(ownerId);
     const rows = (group: Group) => best[group].slice(0, Math.max(0, limit));
     const merged = (group: Group) =>
       rows(group).map((hit) => namesakesOf(members, group, hit));
     const topPoints = (group: Group) => best[group][0]?.points ?? 0;
-    const groups = GROUP_PRIORITY.filter((group) => best[group].length > 0);
+    const groups = GROUP_PRIORITY.filter((group) => totals[group] > 0);
     return {
       tracks: toSongs(roster.members, rows('tracks')),
       artists: merged('artists').map(toArtist),
       albums: merged('albums').map(toAlbum),
-      totals: {
-        tracks: found.tracks.total,
-        artists: found.artists.total,
-        albums: found.albums.total,
-      },
+      totals,
       groups: groups.sort((a, b) => topPoints(b) - topPoints(a)),
-      approximate: forgiving && groups.length > 0,
-      highlight: (text) => highlight(text, query.terms, forgiving),
+      approximate: isApproximate,
+      highlight: (text) => highlight(text, terms),
     };
   };
+
+  return { search, forget };
 }

@@ -10,6 +10,12 @@ export interface Term {
   readonly synonyms: readonly string[];
   /** It improves a match, but a row may lack it: the dash of "queen - innuendo". */
   readonly isOptional: boolean;
+  readonly isAlone: boolean;
+  readonly isLast: boolean;
+  /** It may have a typo. */
+  readonly isForgiven: boolean;
+  /** Equal for terms that match the same words. */
+  readonly id: string;
 }
 
 export interface Query {
@@ -29,6 +35,25 @@ function synonymsOf(word: string): readonly string[] {
   return FEATURING.includes(word) ? FEATURING : [];
 }
 
+/** Words that people add to a name: "the eagles", "one by metallica". */
+const FILLERS = ['the', 'by', ...AND, ...FEATURING];
+
+export function forgiven(term: Term): Term {
+  const id = `${term.id} forgiven ${term.isAlone} ${term.isLast}`;
+  return { ...term, isForgiven: true, id };
+}
+
+/** The terms with their fillers made optional, unless that would leave nothing to match. */
+export function withOptionalFillers(terms: readonly Term[]): readonly Term[] {
+  const isFiller = (term: Term) => FILLERS.includes(term.text);
+  if (terms.every((term) => term.isOptional || isFiller(term))) return terms;
+  return terms.map((term) =>
+    isFiller(term) && !term.isOptional
+      ? { ...term, isOptional: true, id: `${term.id} filler` }
+      : term,
+  );
+}
+
 export function parseQuery(input: string): Query {
   const typed = input.slice(0, LIMITS.queryLength);
   const words = symbolsAsLetters(fold(typed))
@@ -43,12 +68,19 @@ export function parseQuery(input: string): Query {
 
   const hasLetters = words.some(({ isMark }) => !isMark);
   const terms = words.map(({ text, isMark }, index) => {
-    const isInside = index > 0 && index < words.length - 1;
+    const isAlone = words.length === 1;
+    const isLast = index === words.length - 1;
+    const synonyms = isAlone ? [] : synonymsOf(text);
+    const isOptional = hasLetters && isMark;
+    const id = `${text} ${synonyms.length} ${isOptional}`;
     return {
       text,
-      synonyms: words.length > 1 ? synonymsOf(text) : [],
-      isOptional:
-        hasLetters && (isMark || (isInside && FEATURING.includes(text))),
+      synonyms,
+      isOptional,
+      isAlone,
+      isLast,
+      isForgiven: false,
+      id,
     };
   });
   const accented = isAscii(typed)

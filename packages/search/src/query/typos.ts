@@ -1,53 +1,75 @@
 import { type Vocabulary, WORD_END } from '../library/vocabulary.ts';
 import { isUnspaced } from '../text/fold.ts';
+import { GRADE } from './points.ts';
+import type { Term } from './terms.ts';
 
-/** With fewer letters, one typo away from a word's start is nearly every word. */
+/** With fewer letters, one typo away from a word's start is a great many words. */
 const MIN_UNFINISHED = 4;
 
-export type Likeness = 'word' | 'start';
-
 /** Numbers are meant as typed, and so are a few characters that are each a syllable or a word. */
-export function canHaveTypo(term: string, termCount: number): boolean {
-  if (!/\p{L}/u.test(term)) return false;
-  if (isUnspaced(term)) return term.length >= MIN_UNFINISHED;
-  return term.length >= (termCount > 1 ? 2 : 3);
+export function canHaveTypo({ text, isAlone }: Term): boolean {
+  if (!/\p{L}/u.test(text)) return false;
+  if (isUnspaced(text)) return text.length >= MIN_UNFINISHED;
+  return text.length >= (isAlone ? 3 : 2);
 }
 
-/** Whether one wrong, missing, extra or swapped letter makes `term` the word, or its start. */
-export function likeness(term: string, word: string): Likeness | undefined {
-  let same = 0;
-  while (same < term.length && term[same] === word[same]) same++;
-  const head = term.slice(0, same);
-  const tail = term.slice(same + 1);
-  const meant = word.charAt(same);
-  const mended = [
-    head + meant + tail,
-    head + meant + term.slice(same),
-    head + tail,
-    head + tail.charAt(0) + term.charAt(same) + tail.slice(1),
-  ];
-  if (mended.includes(word)) return 'word';
-  if (term.length < MIN_UNFINISHED) return undefined;
-  return mended.some((start) => word.startsWith(start)) ? 'start' : undefined;
+/** The words before it narrow the search, so the one being typed is forgiven a letter sooner. */
+function mayBeUnfinished({ text, isAlone, isLast }: Term): boolean {
+  return text.length >= MIN_UNFINISHED - (isLast && !isAlone ? 1 : 0);
+}
+
+/** The grade with which one wrong, missing, extra or swapped letter makes the term a word, or 0. */
+export function typoGrade(term: Term, word: string): number {
+  const { text } = term;
+  let at = 0;
+  while (at < text.length && text[at] === word[at]) at++;
+  const tail = text.slice(at + 1);
+  const spare = word.length - text.length;
+
+  const isMissing = word[at + 1] === text[at] && word.startsWith(tail, at + 2);
+  const isSwapped =
+    word[at + 1] === text[at] &&
+    word[at] === text[at + 1] &&
+    word.startsWith(tail.slice(1), at + 2);
+  if ((isMissing && spare === 1) || (isSwapped && spare === 0)) {
+    return GRADE.slip;
+  }
+  const isWrong = word.startsWith(tail, at + 1);
+  const isExtra = word.startsWith(tail, at);
+  if ((isWrong && spare === 0) || (isExtra && spare === -1)) return GRADE.typo;
+  const isStart = isMissing || isSwapped || isWrong || isExtra;
+  return isStart && mayBeUnfinished(term) ? GRADE.typoStart : 0;
 }
 
 /** One typo leaves one half of a term as it was meant, unless it swaps the two letters in the middle. */
-function candidates(vocabulary: Vocabulary, term: string): number[] {
-  const half = term.length >> 1;
-  const head = term.slice(0, half);
-  const isShort = term.length < MIN_UNFINISHED;
-  const tail = term.slice(half) + (isShort ? WORD_END : '');
+function candidates(vocabulary: Vocabulary, term: Term): Set<number> {
+  const { length } = term.text;
+  const isOpen = mayBeUnfinished(term);
+  const half = length >> 1;
+  const head = term.text.slice(0, half);
+  const tail = term.text.slice(half) + (isOpen ? '' : WORD_END);
   const swapped =
     head.slice(0, -1) + tail.charAt(0) + head.slice(-1) + tail.slice(1);
   const { text } = vocabulary;
-  const words: number[] = [];
+  const words = new Set<number>();
 
-  const longest = isShort ? term.length + 1 : Number.POSITIVE_INFINITY;
+  // The typo moves the letters after it by one place at most.
+  const last = term.text.charAt(length - 1);
+  const typedBefore = term.text.slice(0, -1);
   for (const start of [head, swapped]) {
     const { from, to } = vocabulary.startingWith(start);
     for (let word = from; word < to; word++) {
-      const length = vocabulary.length(word);
-      if (length >= term.length - 1 && length <= longest) words.push(word);
+      const at = vocabulary.start(word);
+      const end = at + length - 1;
+      if (!isOpen && vocabulary.length(word) > length + 1) continue;
+      if (
+        text[end] === last ||
+        text[end - 1] === last ||
+        text[end + 1] === last ||
+        text.startsWith(typedBefore, at)
+      ) {
+        words.add(word);
+      }
     }
   }
   let at = text.indexOf(tail);
@@ -58,20 +80,21 @@ function candidates(vocabulary: Vocabulary, term: string): number[] {
       text[before - 1] === WORD_END ||
       text[before + 1] === WORD_END
     ) {
-      words.push(vocabulary.wordAt(at));
+      words.add(vocabulary.wordAt(at));
     }
   }
   return words;
 }
 
-export function wordsOneTypoAway(
+/** The words one typo away, each with its grade. */
+export function nearWords(
   vocabulary: Vocabulary,
-  term: string,
-): Map<number, Likeness> {
-  const near = new Map<number, Likeness>();
+  term: Term,
+): Map<number, number> {
+  const near = new Map<number, number>();
   for (const word of candidates(vocabulary, term)) {
-    const found = likeness(term, vocabulary.spelling(word));
-    if (found) near.set(word, found);
+    const grade = typoGrade(term, vocabulary.spelling(word));
+    if (grade !== 0) near.set(word, grade);
   }
   return near;
 }

@@ -24,9 +24,10 @@ const REPLACEMENTS = new Map(
  */
 const IGNORED =
   /[\u0300-\u036f]|[\u1ab0-\u1aff]|[\u1dc0-\u1dff]|[\u20d0-\u20ff]|(?=\p{M})[\u0483-\u06ed]|\u0640|\p{Cf}|[\ufe00-\ufe0f]|[\u{1f3fb}-\u{1f3ff}]/u;
-const APOSTROPHES = '‘’‛´ʹʻʼʾʿ′＇׳';
+const APOSTROPHES = '`‘’‛´ʹʻʼʾʿ′＇׳';
 const LEGAL_SIGNS = '™℠®©℗';
-const NOT_ASCII = /[^ -~]/gu;
+/** All but printable ASCII, and the backtick that stands in for an apostrophe. */
+const FOLDABLE = /[^ -_a-~]/gu;
 
 /** Where the digits of Arabic, Persian, Devanagari, Bengali and Thai start. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
@@ -76,5 +77,5 @@ function foldCharacter(character: string): string {
 
 /** Removes case, accents, width and Unicode form, the same way in every locale. Punctuation stays. */
 export function fold(text: string): string {
-  return text.replace(NOT_ASCII, foldCharacter).toLowerCase();
+  return text.replace(FOLDABLE, foldCharacter).toLowerCase();
 }

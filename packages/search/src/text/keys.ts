@@ -1,5 +1,5 @@
 /**
- * Songs, artists and albums are told apart by a 52-bit hash of their folded words. It needs no
+ * Songs, artists and albums are told apart by a hash of their folded words. It needs no
  * shared table, and takes 8 bytes where the text would take 60.
  */
 export type Key = number;
@@ -22,6 +22,13 @@ export function wordKey(word: string): Key {
     low = Math.imul(low ^ (low >>> 16) ^ code, 0x297a2d39);
   }
   return toKey(high, low);
+}
+
+const WORDS_MODULUS = 2 ** 47 - 115;
+
+/** Adds a word to a name's key. It runs for every word of a library, so it is the least that mixes. */
+export function addWordKey(name: Key, word: Key): Key {
+  return (name * 29 + word) % WORDS_MODULUS;
 }
 
 /** The key of one thing followed by another. */

@@ -7,7 +7,9 @@ const CREDIT_BREAK = new RegExp(
   `([;；、]|\\s[/／]\\s|[(\\[（]\\s*${FEAT}|,?\\s${FEAT})`,
   'i',
 );
-const MAY_BREAK = /[;；、/／]|f(?:ea)?t/i;
+/** Far quicker than the full patterns, and most tags fail them. */
+const MAY_BREAK_CREDIT = /[;；、/／]|[Ff](?:ea|EA)?[Tt]/;
+const MAY_HAVE_NOTE = /[([（【–—-]|[Ff](?:ea|EA)?[Tt]/;
 const BRACKET_BREAK = /^[([（]/;
 const CLOSING_BRACKET = /^([^([（]*)[)\]）]/;
 const TITLE_NOTE = new RegExp(`\\s[([]|[（【]|\\s[-–—]\\s|\\s${FEAT}`, 'i');
@@ -16,14 +18,14 @@ const VERSION =
   /\b(?:live|(?:re)?mix(?:ed)?|rmx|edit|acoustic|unplugged|demo|instrumental|karaoke|cover|version|dub|rework|bootleg|sped up|slowed|reprise|sessions?|vivo|a ?cappella)\b/;
 const ORIGINAL =
   /\b(?:original|album|single|lp|mono|stereo|remaster(?:ed)?) (?:mix|version)\b/g;
-const LIVE_ALBUM = /^live$|\blive (?:at|in|from)\b|[([-] ?live\b|unplugged/i;
+const LIVE_ALBUM = /^live$|\blive (?:at|in|from)\b|[([-] ?live\b/;
 
 /** Enough for any real credit, and a bound on what one tag can add to the index. */
 const MAX_ARTISTS = 32;
 
 /** Cuts a credit into artist, break, artist and so on. A bare slash, a comma or "&" is no break. */
 export function cutCredit(credit: string): string[] {
-  if (!MAY_BREAK.test(credit)) return [credit.trim()];
+  if (!MAY_BREAK_CREDIT.test(credit)) return [credit.trim()];
   let inBrackets = false;
   return credit.split(CREDIT_BREAK, MAX_ARTISTS * 2).map((piece, index) => {
     if (index % 2 === 1) inBrackets ||= BRACKET_BREAK.test(piece);
@@ -34,7 +36,7 @@ export function cutCredit(credit: string): string[] {
 
 /** Cuts a title into its name and, if it has one, the note after it: "Help!", " - Live". */
 export function cutTitle(title: string): string[] {
-  const note = title.search(TITLE_NOTE);
+  const note = MAY_HAVE_NOTE.test(title) ? title.search(TITLE_NOTE) : -1;
   return note > 0 ? [title.slice(0, note), title.slice(note)] : [title];
 }
 
@@ -44,5 +46,7 @@ export function isVersionNote(note: string): boolean {
 }
 
 export function isLiveAlbum(album: string): boolean {
-  return LIVE_ALBUM.test(album);
+  const name = album.toLowerCase();
+  if (name.includes('unplugged')) return true;
+  return name.includes('live') && LIVE_ALBUM.test(name);
 }

@@ -8,10 +8,10 @@ const WORD = new RegExp(
   'gu',
 );
 /** "Don't" is one word, but "L'amour" and "O'Connor" are two. */
-const CONTRACTION = /\b['`](?=(?:[stmd]|ll|re|ve)\b)/g;
-const ONLY_PLAIN_WORDS = /^[A-Za-z0-9]+(?:,? [A-Za-z0-9]+)*$/;
+const CONTRACTION = /\b'(?=(?:[stmd]|ll|re|ve)\b)/g;
+const NOT_PLAIN = /[^a-z0-9 ]/;
 
-const INNER_PUNCTUATION = /([a-z0-9])[^a-z0-9 ]+(?=[a-z0-9])/g;
+const INNER_PUNCTUATION = /\b[^\w ]+\b|_/g;
 const INNER_BREAK = new RegExp(
   `(${LETTER})[\\p{P}\\p{S}]+(?=${LETTER})|([${UNSPACED}])[\\s\\p{P}]+(?=[${UNSPACED}])`,
   'gu',
@@ -40,18 +40,21 @@ const HAS_LONG_SPELLING = /[äöüøåđ]|\u0308|\u030a/i;
 export const AND = ['and', '+', 'n'];
 export const FEATURING = ['feat', 'ft', 'featuring'];
 
-/** True for a text whose words need no more than lower-casing and splitting: most tags. */
-export function isPlain(text: string): boolean {
-  return ONLY_PLAIN_WORDS.test(text);
+/** The words of a tag that has only letters, digits, commas and single spaces, as most have. */
+export function plainWords(text: string): string[] | undefined {
+  const lower = text.toLowerCase().replaceAll(', ', ' ');
+  if (NOT_PLAIN.test(lower)) return undefined;
+  const words = lower.split(' ');
+  return words.includes('') ? undefined : words;
 }
 
-export function plainWords(text: string): string[] {
-  return text.toLowerCase().replaceAll(',', '').split(' ');
+function withoutApostrophes(folded: string): string {
+  return folded.includes("'") ? folded.replace(CONTRACTION, '') : folded;
 }
 
 /** The words of folded text, without its punctuation. */
 export function splitWords(folded: string): string[] {
-  const text = folded.replace(CONTRACTION, '');
+  const text = withoutApostrophes(folded);
   const words = text.match(isAscii(text) ? ASCII_WORD : WORD) ?? [];
   return text.includes('&')
     ? words.map((word) => (word === '&' ? 'and' : word))
@@ -86,22 +89,21 @@ export function foldLong(text: string): string {
 
 /** The other ways in which a name gets typed, folded: "acdc", "pink", "motoerhead". */
 export function otherSpellings(text: string, folded: string): string[] {
-  const joined = isAscii(folded)
-    ? folded.replace(CONTRACTION, '').replace(INNER_PUNCTUATION, '$1')
-    : folded.replace(INNER_BREAK, '$1$2');
+  const usual = withoutApostrophes(folded);
+  const isSimple = isAscii(text);
+  const joined = isSimple
+    ? usual.replace(INNER_PUNCTUATION, '')
+    : usual.replace(INNER_BREAK, '$1$2');
   const spelled = symbolsAsLetters(folded);
-  const spellings: string[] = [];
-  if (joined !== folded.replace(CONTRACTION, '')) spellings.push(joined);
+  const spellings = joined === usual ? [] : [joined];
   if (spelled !== folded) spellings.push(spelled);
-  if (HAS_LONG_SPELLING.test(text)) spellings.push(foldLong(text));
+  if (!isSimple && HAS_LONG_SPELLING.test(text)) spellings.push(foldLong(text));
   return spellings;
 }
 
 /** Orders names A to Z, "The Cure" under C, with digits, symbols and other scripts after Z. */
 export function sortKey(name: string): string {
-  const words = isPlain(name)
-    ? plainWords(name)
-    : nameWords(symbolsAsLetters(fold(name)));
+  const words = plainWords(name) ?? nameWords(symbolsAsLetters(fold(name)));
   const key = words.join(' ').replace(/^the /, '');
   return key >= 'a' && key < '{' ? key : `~${key}`;
 }

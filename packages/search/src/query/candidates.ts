@@ -1,0 +1,100 @@
+import { countPostings, POSTING_BITS, type Shelf } from '../library/shelf.ts';
+import type { GradedRange, TermLookup } from './lookup.ts';
+import { GRADE, TERM_POINTS } from './points.ts';
+
+/** About how many postings can be read in the time that scoring one row takes. */
+const POSTINGS_PER_ROW = 20;
+
+/** Lifts a row's sum beyond any floor, where only scoring can tell whether it matches. */
+const UNSURE = 1 << 20;
+
+/** A row must have a word from these ranges, the best grades first. */
+type Need = readonly GradedRange[];
+
+export interface Candidates {
+  readonly rows: readonly number[];
+  /** By row: the most that its terms earn, if the postings alone show that it matches. */
+  readonly termPoints: Int32Array | undefined;
+}
+
+const NONE: Candidates = { rows: [], termPoints: undefined };
+
+/** Scratch space, by row: how many needs it has met so far, and with what points. */
+let met = new Uint8Array(0);
+let sums = new Int32Array(0);
+
+function countAll(shelf: Shelf, need: Need): number {
+  let count = 0;
+  for (let i = 0, range = need[0]; range; range = need[++i]) {
+    count += countPostings(shelf, range.from, range.to);
+  }
+  return count;
+}
+
+/** Of the rows that have met `soFar` needs, those that meet this one too. */
+function meet(shelf: Shelf, need: Need, soFar: number): number[] {
+  const { postings, postingStarts } = shelf;
+  // An interpreter reads locals faster than a module's variables.
+  const counts = met;
+  const earned = sums;
+  const shift = POSTING_BITS;
+  const rows: number[] = [];
+  for (let n = 0, range = need[0]; range; range = need[++n]) {
+    const { from, to, grade } = range;
+    const points = grade < GRADE.inside ? UNSURE : (TERM_POINTS[grade] ?? 0);
+    const end = postingStarts[to] ?? 0;
+    for (let i = postingStarts[from] ?? 0; i < end; i++) {
+      const row = (postings[i] ?? 0) >> shift;
+      if (counts[row] !== soFar) continue;
+      counts[row] = soFar + 1;
+      earned[row] = soFar === 0 ? points : (earned[row] ?? 0) + points;
+      rows.push(row);
+    }
+  }
+  return rows;
+}
+
+/** The rows of the rarest need, thinned by the others for as long as that beats scoring them. */
+function intersect(shelf: Shelf, needs: readonly Need[]): Candidates {
+  const counted: { need: Need; count: number }[] = [];
+  for (let i = 0, need = needs[0]; need; need = needs[++i]) {
+    const count = countAll(shelf, need);
+    if (count === 0) return NONE;
+    counted.push({ need, count });
+  }
+  counted.sort((a, b) => a.count - b.count);
+
+  if (met.length < shelf.size) {
+    met = new Uint8Array(shelf.size);
+    sums = new Int32Array(shelf.size);
+  }
+  met.fill(0, 0, shelf.size);
+  let rows: number[] = [];
+  let soFar = 0;
+  for (let next = counted[0]; next; next = counted[++soFar]) {
+    if (soFar > 0 && next.count > rows.length * POSTINGS_PER_ROW) break;
+    rows = meet(shelf, next.need, soFar);
+  }
+  return { rows, termPoints: soFar === needs.length ? sums : undefined };
+}
+
+/** The rows that may have every term. They hold until the next call. */
+export function rowsWithTerms(
+  shelf: Shelf,
+  lookups: readonly TermLookup[],
+): Candidates {
+  const needs: Need[] = [];
+  for (let i = 0, lookup = lookups[0]; lookup; lookup = lookups[++i]) {
+    if (!lookup.term.isOptional) needs.push(lookup.ranges);
+  }
+  const found = intersect(shelf, needs);
+  // An optional term may earn points that the sums know nothing of.
+  return needs.length === lookups.length
+    ? found
+    : { rows: found.rows, termPoints: undefined };
+}
+
+/** The rows that may hold a term as several words. */
+export function rowsWithJoin(shelf: Shelf, lookup: TermLookup): Candidates {
+  return intersect(shelf, lookup.joinNeeds);
+}
