@@ -1,16 +1,15 @@
-import { performance } from 'node:perf_hooks';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 
-const GIVE_UP_MS = 30_000;
+/** Tries are counted, not timed, so that a slow machine only takes longer. */
+const TRIES = 3_000;
 
 /** Repeats `check` until it stops throwing. Uses Node's timers, which go on when the app's are stopped. */
 export async function until(check) {
-  const began = performance.now();
-  for (;;) {
+  for (let tries = 1; ; tries += 1) {
     try {
       return await check();
     } catch (error) {
-      if (performance.now() - began > GIVE_UP_MS) throw error;
+      if (tries === TRIES) throw error;
       await setTimeout(5);
     }
   }

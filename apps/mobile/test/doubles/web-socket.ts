@@ -1,18 +1,12 @@
-import { WebSocket as NodeWebSocket } from 'ws';
+import { WebSocket } from 'ws';
 
-/** React Native's WebSocket on a real loopback connection: it sends an Origin, and cannot be closed while connecting. */
-export class PhoneWebSocket extends NodeWebSocket {
-  constructor(url) {
-    if (new URL(url).hostname !== '127.0.0.1')
-      throw new Error(`Not on loopback: ${url}`);
-    super(url, { origin: url.replace('ws:', 'http:') });
-  }
-  close() {
-    if (this.readyState !== NodeWebSocket.CONNECTING) super.close();
-  }
+/** Where addresses of the made-up Wi-Fi are on loopback, as `host:port` to a port. */
+export const lan = new Map();
+
+/** `ws`, handing over bytes in the test's own ArrayBuffer, which under Jest is not Node's. */
+export class JestWebSocket extends WebSocket {
   addEventListener(type, listener) {
     if (type !== 'message') return super.addEventListener(type, listener);
-    // Jest's ArrayBuffer is not Node's, so the bytes are copied into one that the app recognises.
     this.on('message', (data, isBinary) =>
       listener({
         data: isBinary
@@ -20,5 +14,18 @@ export class PhoneWebSocket extends NodeWebSocket {
           : String(data),
       }),
     );
+  }
+}
+
+/** React Native's WebSocket, kept to loopback: it sends an Origin, and cannot be closed while connecting. */
+export class PhoneWebSocket extends JestWebSocket {
+  constructor(url) {
+    const { host, hostname, port } = new URL(url);
+    const loopbackPort = hostname === '127.0.0.1' ? port : lan.get(host);
+    if (!loopbackPort) throw new Error(`Nothing is at ${url}`);
+    super(`ws://127.0.0.1:${loopbackPort}`, { origin: `http://${host}` });
+  }
+  close() {
+    if (this.readyState !== WebSocket.CONNECTING) super.close();
   }
 }

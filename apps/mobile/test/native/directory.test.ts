@@ -21,8 +21,8 @@ describe('on a phone', () => {
     txt: { id: 'party', v: '1', ip: '192.168.1.20' },
     ...changes,
   });
-  let listings;
-  let cancel;
+  let listings = null;
+  let cancel = null;
   const found = () => settle().then(() => listings);
 
   beforeEach(async () => {

@@ -17,8 +17,8 @@ const reach = ({ port }) => ({
 socketsContract({ test, expect }, () => ({ listen, connect, reach }));
 
 describe('the listener', () => {
-  let listener;
-  let accepted;
+  let listener = null;
+  let accepted = [];
 
   async function open() {
     accepted = [];

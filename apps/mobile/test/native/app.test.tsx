@@ -1,0 +1,181 @@
+// The whole app, from its first screen, on the doubles.
+import { DEFAULT_SESSION_PORT } from '@group-music/protocol';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { settle, until } from '../contracts/until';
+import { phone } from '../doubles/app-state';
+import { background } from '../doubles/background-actions';
+import { speaker } from '../doubles/expo-audio';
+import { disk } from '../doubles/expo-file-system';
+import { mediaStore } from '../doubles/expo-media-library';
+import { musicApp } from '../doubles/music-library-module';
+import { tcp } from '../doubles/tcp-sockets';
+import { stoppableTimers } from '../doubles/timers';
+import { mdns } from '../doubles/zeroconf';
+import { benJoins, bytesOf, cleoHosts } from './friends';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: require('node:crypto').randomBytes,
+}));
+jest.mock('expo-media-library/legacy', () =>
+  require('../doubles/expo-media-library'),
+);
+jest.mock('../../modules/music-library', () =>
+  require('../doubles/music-library-module'),
+);
+
+// The router's test library mocks Reanimated with less than Gesture Handler needs.
+jest.dontMock('react-native-reanimated');
+
+const timers = stoppableTimers();
+const sees = (text) =>
+  until(() => expect(screen.getAllByText(text)).not.toEqual([]));
+
+async function press(name) {
+  await fireEvent.press(
+    await until(() => screen.getAllByRole('button', { name }).at(-1)),
+  );
+}
+
+/** A first launch, up to the Opening screen. */
+async function launch(mediaAnswer) {
+  await AsyncStorage.clear();
+  for (const library of [mediaStore, musicApp]) {
+    library.reset();
+    library.answer = mediaAnswer;
+  }
+  await render(<ExpoRoot context={getMockContext('./src/app')} location="/" />);
+  // Sockets and the player change the screen at times of their own.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  await fireEvent.changeText(
+    await until(() => screen.getByLabelText('Display name')),
+    'Ada',
+  );
+  await press('Continue');
+}
+
+async function hostWithBen(titles) {
+  await launch('granted');
+  await press('Host');
+  await press('Start');
+  await sees('Queue is empty — add songs from Search or SoundCloud.');
+  const ben = await benJoins(tcp.loopbackPort(DEFAULT_SESSION_PORT), titles);
+  await until(() => screen.getByLabelText('Participants: 2'));
+  for (const title of titles) ben.add(title);
+  await until(() =>
+    expect(ben.session.view().queue).toHaveLength(titles.length - 1),
+  );
+  await ben.session.uploadsDone();
+  await hears(titles[0]);
+  return ben.session;
+}
+
+function hears(title) {
+  return until(() => {
+    expect(Buffer.from(disk.get(speaker.sounding)).equals(bytesOf(title))).toBe(
+      true,
+    );
+    expect(speaker.lockScreen.metadata).toMatchObject({
+      title,
+      artist: 'The Bens',
+    });
+  });
+}
+
+async function leaveBy(action) {
+  await press(/^Participants/);
+  await press(action);
+  await sees(/^(?:End|Leave) the session\?$/);
+  await press(action);
+  await sees('Listen together');
+}
+
+afterEach(timers.resume);
+
+test("hosts, plays a guest's file, and leaves nothing behind", async () => {
+  const ben = await hostWithBen(['One']);
+  await sees('One');
+  expect(mdns.services()).toMatchObject([
+    { port: DEFAULT_SESSION_PORT, txt: { id: ben.id } },
+  ]);
+  expect(background.running !== null).toBe(Platform.OS === 'android');
+
+  await leaveBy('End session');
+  await until(() => {
+    expect(ben.view().endMessage).toBe('Session ended');
+    expect([disk.list(), mdns.services(), tcp.listeningPorts()]).toEqual([
+      [],
+      [],
+      [],
+    ]);
+    expect([
+      speaker.playlists.size,
+      speaker.lockScreen,
+      background.running,
+    ]).toEqual([0, null, null]);
+  });
+});
+
+test.each([
+  ['running', () => {}],
+  ['stopped', timers.stop],
+])(
+  'acceptance 10: a track change on a locked phone advances one song, with JS timers %s',
+  async (_, setTimers) => {
+    const titles = ['One', 'Two', 'Three', 'Four'];
+    const ben = await hostWithBen(titles);
+    async function isAt(index) {
+      await hears(titles[index]);
+      await settle();
+      await until(() => {
+        const { nowPlaying, queue } = ben.view();
+        expect([nowPlaying, ...queue].map(({ track }) => track.title)).toEqual(
+          titles.slice(index),
+        );
+      });
+    }
+    await isAt(0);
+    phone.lock();
+    setTimers();
+
+    speaker.press('next');
+    await isAt(1);
+    speaker.press('pause');
+    await until(() => expect(ben.view().playback.isPaused).toBe(true));
+    speaker.press('play');
+    await until(() => expect(ben.view().playback.isPaused).toBe(false));
+    speaker.finishSong();
+    await isAt(2);
+    speaker.press('next');
+    await isAt(3);
+    expect(speaker.begun).toHaveLength(titles.length);
+    expect(speaker.lockScreenLosses).toBe(0);
+
+    timers.resume();
+    phone.unlock();
+    await leaveBy('End session');
+  },
+);
+
+test('acceptance 12: with media access denied, joining works and a banner says that the library is not shared', async () => {
+  const cleo = await cleoHosts();
+  await launch('denied');
+  await press('Join');
+  await press(/Cleo/);
+  await until(() => screen.getByLabelText('Participants: 2'));
+  await sees(/Your library is not shared/);
+  expect(mediaStore.dialogs + musicApp.dialogs).toBe(1);
+  expect(cleo.view().participants[1]).toMatchObject({
+    name: 'Ada',
+    connected: true,
+    sharesLibrary: false,
+  });
+  expect([speaker.playlists.size, speaker.lockScreen]).toEqual([0, null]);
+  await leaveBy('Leave');
+});
