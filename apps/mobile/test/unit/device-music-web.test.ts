@@ -1,0 +1,104 @@
+import 'fake-indexeddb/auto';
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
+import { CAUSES, readPicture } from '@group-music/library';
+import { clear, createStore, keys } from 'idb-keyval';
+import { beforeEach, expect, test, vi } from 'vitest';
+import { deviceMusicContract, song, titles } from '../contracts/device-music';
+import { storage } from '../doubles/song-storage';
+
+vi.mock('@react-native-async-storage/async-storage', () => ({
+  default: storage,
+}));
+vi.mock('expo-asset', () => ({ Asset: { fromModule: (uri) => ({ uri }) } }));
+
+const database = createStore('group-music', 'songs');
+const copies = () => keys(database);
+let chosen = [];
+
+class Input extends EventTarget {
+  remove() {}
+  click() {
+    this.files = chosen.map(({ name, bytes }) =>
+      Object.assign(new File([bytes], basename(name)), {
+        webkitRelativePath: this.webkitdirectory ? name : '',
+      }),
+    );
+    this.dispatchEvent(new Event(chosen.length ? 'change' : 'cancel'));
+  }
+}
+
+vi.stubGlobal('document', {
+  createElement: () => new Input(),
+  body: { append() {} },
+});
+vi.stubGlobal('fetch', async (uri) => {
+  const path = `../../assets/samples/${basename(uri)}`;
+  return new Response(readFileSync(new URL(path, import.meta.url)));
+});
+
+function choose(files) {
+  chosen = files;
+}
+
+async function launch() {
+  vi.resetModules();
+  return (await import('@/platform/device-music.web')).deviceMusic;
+}
+
+beforeEach(async () => {
+  storage.reset();
+  await clear(database);
+});
+
+deviceMusicContract({ test, expect }, { launch, choose, copies, storage });
+
+test('a folder gives its songs, without its clutter or its voice notes', async () => {
+  const music = await launch();
+  choose([
+    song('short.mp3', 'Recordings/A/1.mp3'),
+    song('long.mp3', 'Recordings/A/2.mp3'),
+    song('short.m4a', 'Recordings/B/1.m4a'),
+    song('make.sh', 'Recordings/B/._1.m4a'),
+    song('make.sh', 'Recordings/B/cover.jpg'),
+    song('long.m4a', 'Recordings/Voice Memos/idea.m4a'),
+  ]);
+  await music.importSongs('folder');
+  const [long, other, short] = music.state().imported;
+  expect(titles(music)).toEqual(['Long Haul', 'Quick Step', 'Short Wave']);
+  expect(long.folderKey).toBe(short.folderKey);
+  expect(other.folderKey).not.toBe(short.folderKey);
+  expect(music.state().unreadable).toEqual([
+    { name: 'idea.m4a', cause: CAUSES.notMusic },
+  ]);
+});
+
+test('the sample tunes are tagged, and have covers', async () => {
+  const music = await launch();
+  await music.importSongs('samples');
+  const { library, access } = music.state();
+  expect([access, library.entries.length]).toEqual(['none', 4]);
+  for (const { assetId, artist, album } of library.entries) {
+    expect(`${artist}: ${album}`).toMatch(
+      /^(The Aux Cables|Rooftop Radio): \w/,
+    );
+    expect(await readPicture(await library.open(assetId))).not.toBeNull();
+  }
+});
+
+test('a song that the browser will not keep is shared until the next reload', async () => {
+  const music = await launch();
+  const put = vi
+    .spyOn(IDBObjectStore.prototype, 'put')
+    .mockImplementation(() => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    });
+  choose([song('short.mp3')]);
+  await music.importSongs('files');
+  put.mockRestore();
+  const { library } = music.state();
+  expect((await library.open(library.entries[0].assetId)).extension).toBe(
+    'mp3',
+  );
+  expect(storage.rows.size).toBe(0);
+});
