@@ -5,7 +5,13 @@ import { joinKeys, type Key } from '../text/keys.ts';
 import { isLiveAlbum } from '../text/tags.ts';
 import type { Group } from '../types.ts';
 import { groupAlbums, type LibraryAlbum, type TaggedTrack } from './albums.ts';
-import { artistsOf, type Name, NameReader, type Names } from './names.ts';
+import {
+  artistsOf,
+  type Name,
+  NameReader,
+  type Names,
+  NO_NAME,
+} from './names.ts';
 import { buildShelf, type Rows, type Shelf } from './shelf.ts';
 import { collectionStanding, trackStanding } from './standing.ts';
 
@@ -73,7 +79,9 @@ function* readTracks(tracks: readonly Track[], reader: NameReader) {
     const album = reader.title(track.album);
     const albumArtist = reader.credit(track.albumArtist ?? '');
     tagged.push({ row, track, title, artist, album, albumArtist });
-    rows.names.push(title.number, artist.number, album.number);
+    // A single's album says nothing that its title does not.
+    const albumName = album === title ? NO_NAME : album;
+    rows.names.push(title.number, artist.number, albumName.number);
     rows.keys.push(songKey(title, artist));
     const isPlain = !title.isVersion && !isLiveAlbum(track.album);
     rows.standings.push(trackStanding(track.title, isPlain));

@@ -77,6 +77,12 @@ export class NameReader {
   private readonly titles = new Map([['', NO_NAME]]);
   private readonly credits = new Map([['', NO_NAME]]);
 
+  constructor() {
+    // Any word may come after a connector that a query leaves out, so these have every bit.
+    for (const word of AND) this.addWord(word, wordKey('and'), ~0);
+    for (const word of FEATURING) this.addWord(word, wordKey('feat'));
+  }
+
   /** Reads a song's title or an album's name. */
   title(text: string): Name {
     let name = this.titles.get(text);
@@ -147,12 +153,15 @@ export class NameReader {
 
   /** Writes every spelling of a tag whose even pieces are names, and returns the key of the first. */
   private write(pieces: readonly string[], isCredit: boolean): Key {
+    const lone = plainWords(pieces[0] ?? '');
+    if (lone && pieces.length === 1)
+      return this.writeSpelling([lone], isCredit);
     const words: string[][] = [];
     const others: string[][] = [];
     let spellingCount = 0;
     for (let i = 0; i < pieces.length; i++) {
       const piece = pieces[i] ?? '';
-      const plain = plainWords(piece);
+      const plain = i === 0 ? lone : plainWords(piece);
       if (plain) {
         words.push(plain);
         continue;
@@ -196,19 +205,13 @@ export class NameReader {
     return key;
   }
 
-  private addWord(word: string): number {
-    const number = this.wordKeys.push(wordKey(SAME_WORD.get(word) ?? word)) - 1;
+  private addWord(word: string, key = wordKey(word), bit = letterBit(word, 0)) {
+    const number = this.wordKeys.push(key) - 1;
+    this.wordBits.push(bit);
     this.words.set(word, number);
-    // Any word may come after a connector that was left out.
-    this.wordBits.push(AND.includes(word) ? ~0 : letterBit(word, 0));
     return number;
   }
 }
-
-const SAME_WORD = new Map([
-  ['+', 'and'],
-  ...FEATURING.map((word) => [word, 'feat'] as const),
-]);
 
 function pieceWords(folded: string, piece: number): string[] {
   return piece % 2 === 0 ? nameWords(folded) : splitWords(folded);

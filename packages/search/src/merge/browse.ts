@@ -1,9 +1,16 @@
 import { append } from '../collections.ts';
 import { songKey } from '../library/library.ts';
 import { NameReader, NO_NAME } from '../library/names.ts';
+import { fold } from '../text/fold.ts';
 import { idToKey } from '../text/keys.ts';
 import type { Catalog, Group, Song, SongDescription } from '../types.ts';
-import { type Member, type Place, placesWithKey, slotAt } from './member.ts';
+import {
+  type Member,
+  type Place,
+  placesWithKey,
+  slotAt,
+  trackAt,
+} from './member.ts';
 import { SAME_LENGTH_MS } from './recordings.ts';
 import type { Roster } from './roster.ts';
 import {
@@ -32,12 +39,10 @@ function bySlot(group: Group, places: readonly Place[]): Place[][] {
   return [...same.values()];
 }
 
-function isLoose({ member, row }: Place): boolean {
-  const { names, width } = member.shelves.tracks;
-  return (
-    names[row * width + 1] === NO_NAME.number ||
-    names[row * width + 2] === NO_NAME.number
-  );
+function isLoose(place: Place): boolean {
+  const { names, width } = place.member.shelves.tracks;
+  const hasArtist = names[place.row * width + 1] !== NO_NAME.number;
+  return !hasArtist || fold(trackAt(place).album).trim() === '';
 }
 
 function findSong(

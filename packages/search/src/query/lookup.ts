@@ -3,14 +3,22 @@ import { countPostings, type Shelf } from '../library/shelf.ts';
 import type { Vocabulary, WordRange } from '../library/vocabulary.ts';
 import { isUnspaced } from '../text/fold.ts';
 import { findJoin, type Join, lastWords, rarestWords } from './joins.ts';
-import { GRADE, GRADE_BITS, GRADE_MASK } from './points.ts';
+import { GRADE } from './points.ts';
+import { Recent } from './recent.ts';
 import type { Term } from './terms.ts';
 import { nearWords } from './typos.ts';
 
 /** "dontst" may be "Don't Stop" being typed, but "them" is not meant for "The Man". */
 const MIN_UNFINISHED_JOIN = 6;
-/** "r e m" is three terms for one word. A code has room for this many. */
-const MAX_SPAN = 15;
+
+/*
+ * A word's code is one byte: its grade, how many of the next terms it takes in too ("r e m" is
+ * three terms for one word), and whether it can start a join.
+ */
+export const GRADE_MASK = 7;
+export const SPAN_SHIFT = 3;
+export const SPAN_MASK = 15;
+const STARTS_JOIN = 128;
 
 export interface GradedRange extends WordRange {
   readonly grade: number;
@@ -21,7 +29,7 @@ export interface TermLookup {
   readonly term: Term;
   /** A row that matches has a word from one of these. The best grades come first. */
   readonly ranges: GradedRange[];
-  /** For each word: its grade, and above that, how many of the next terms it takes in too. */
+  /** By word, and 0 where it is of no use. */
   readonly codes: Uint8Array;
   /** The ways in which the term is several words with the spaces left out. */
   readonly join: Join | undefined;
@@ -37,7 +45,7 @@ function mark(
 ): void {
   if (from >= to) return;
   ranges.push({ from, to, grade });
-  const code = grade | (span << GRADE_BITS);
+  const code = grade | (span << SPAN_SHIFT);
   if (to - from > 1) codes.fill(code, from, to);
   else if (span > 0 || grade > ((codes[from] ?? 0) & GRADE_MASK)) {
     codes[from] = code;
@@ -112,6 +120,8 @@ function lookUpTerm({ names, shelves }: Library, term: Term): TermLookup {
     const grade = text === 'a' || text === 'an' ? GRADE.start : GRADE.word;
     if (word !== undefined) mark(lookup, only(word), grade);
   }
+  for (const word of join?.steps.keys() ?? [])
+    lookup.codes[word] ||= STARTS_JOIN;
   lookup.ranges.sort(bestFirst);
   return lookup;
 }
@@ -126,7 +136,7 @@ function withSplitWords(
     let text = alone[first]?.term.text ?? '';
     for (
       let span = 1;
-      span <= MAX_SPAN && first + span < alone.length;
+      span <= SPAN_MASK && first + span < alone.length;
       span++
     ) {
       text += alone[first + span]?.term.text;
@@ -148,20 +158,15 @@ function withSplitWords(
 const REMEMBERED_TERMS = 12;
 
 /** A keystroke changes one term, so each library remembers what the others matched. */
-const remembered = new WeakMap<Library, Map<string, TermLookup>>();
+const remembered = new WeakMap<Library, Recent<TermLookup>>();
 
 export function lookUp(library: Library, terms: readonly Term[]): TermLookup[] {
-  const recent = remembered.get(library) ?? new Map<string, TermLookup>();
+  const recent = remembered.get(library) ?? new Recent(REMEMBERED_TERMS);
   remembered.set(library, recent);
   const alone = terms.map((term) => {
     const lookup = recent.get(term.id) ?? lookUpTerm(library, term);
-    recent.delete(term.id);
     recent.set(term.id, lookup);
     return lookup;
   });
-  for (const oldest of recent.keys()) {
-    if (recent.size <= REMEMBERED_TERMS) break;
-    recent.delete(oldest);
-  }
   return withSplitWords(library.names.vocabulary, alone);
 }

@@ -1,8 +1,9 @@
+import { FLAG_BITS } from '../library/names.ts';
 import { GROUPS, type Member, type Place, trackAt } from '../merge/member.ts';
 import { isAscii } from '../text/fold.ts';
 import type { Group } from '../types.ts';
 import { BestHits, type Hit } from './best-hits.ts';
-import { lookUp } from './lookup.ts';
+import { GRADE_MASK, lookUp } from './lookup.ts';
 import { GRADE } from './points.ts';
 import { scanShelf } from './scan.ts';
 import {
@@ -15,6 +16,7 @@ import {
 import { canHaveTypo } from './typos.ts';
 
 const LETTERS_PER_TYPO = 5;
+const FEW_MATCHES = 10;
 
 export interface Scope {
   readonly members: readonly Member[];
@@ -92,13 +94,43 @@ function pass(
   return { best, totals, terms, unknown, isEmpty };
 }
 
+type Pass = ReturnType<typeof pass>;
+
+/**
+ * A typo can match a few songs by chance, as "lad the way" finds a Lady who sings "The Way". The
+ * sign is that even the best of them has no whole word for a term that the person has finished.
+ */
+function isCoincidence(
+  { best, totals }: Pass,
+  terms: readonly Term[],
+): boolean {
+  const [hit] = best.tracks;
+  if (!hit || totals.tracks > FEW_MATCHES) return false;
+  const { member, row } = hit;
+  const { tokens, starts } = member.names;
+  const { names, width } = member.shelves.tracks;
+  const words = [...names.subarray(row * width, (row + 1) * width)].flatMap(
+    (name) => [...tokens.subarray(starts[name], starts[name + 1])],
+  );
+  return lookUp(member, terms).some(({ term, codes }) => {
+    if (term.isLast || term.isOptional) return false;
+    const grades = words.map(
+      (token) => (codes[token >> FLAG_BITS] ?? 0) & GRADE_MASK,
+    );
+    return Math.max(...grades) === GRADE.start;
+  });
+}
+
 /**
  * Takes the query as typed. While nothing matches, it forgives more: first fillers and a typo in
  * each term that is no word, then a typo in any term.
  */
 export function findMatches(scope: Scope, query: Query): Matches {
   const strict = pass(scope, query);
-  const terms = withOptionalFillers(query.terms);
+  if (!strict.isEmpty && !isCoincidence(strict, query.terms)) {
+    return { ...strict, isApproximate: false };
+  }
+  const terms = strict.isEmpty ? withOptionalFillers(query.terms) : query.terms;
   const suspects = terms.filter(
     (term) => !term.isOptional && canHaveTypo(term),
   );
@@ -106,12 +138,12 @@ export function findMatches(scope: Scope, query: Query): Matches {
 
   let found = strict;
   for (const forgive of [unknown, suspects]) {
-    if (!found.isEmpty) break;
+    if (found !== strict && !found.isEmpty) break;
     const read = terms.map((term) =>
       forgive.includes(term) ? forgiven(term) : term,
     );
     const isNew = read.some(({ id }, i) => id !== found.terms[i]?.id);
     if (isNew) found = pass(scope, { ...query, terms: read });
   }
-  return { ...found, isApproximate: found !== strict && !found.isEmpty };
+  return { ...found, isApproximate: strict.isEmpty && !found.isEmpty };
 }

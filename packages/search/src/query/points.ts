@@ -13,8 +13,6 @@ export const GRADE = {
   start: 5,
   word: 6,
 } as const;
-export const GRADE_BITS = 3;
-export const GRADE_MASK = (1 << GRADE_BITS) - 1;
 
 /** More than a query of the longest length can earn, so a typo never outranks a true match. */
 export const TYPO_COST = 1 << 14;

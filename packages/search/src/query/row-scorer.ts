@@ -1,11 +1,14 @@
 import { CLOSES, FLAG_BITS, type Names, OPENS } from '../library/names.ts';
 import type { Shelf } from '../library/shelf.ts';
 import type { Join } from './joins.ts';
-import type { TermLookup } from './lookup.ts';
+import {
+  GRADE_MASK,
+  SPAN_MASK,
+  SPAN_SHIFT,
+  type TermLookup,
+} from './lookup.ts';
 import {
   GRADE,
-  GRADE_BITS,
-  GRADE_MASK,
   isWhole,
   MISSING_TERM,
   runPoints,
@@ -19,11 +22,14 @@ import {
 export class RowScorer {
   /** Of the last row that matched. */
   points = 0;
+  /** How many of its runs open a name. */
   openings = 0;
   typos = 0;
 
   private readonly names: Names;
   private readonly lookups: readonly TermLookup[];
+  private readonly isForgiving: boolean;
+  private leastGrade: number = GRADE.inside;
   private runEnd = 0;
   private runPoints = 0;
   private runTypos = 0;
@@ -32,18 +38,33 @@ export class RowScorer {
   constructor(names: Names, lookups: readonly TermLookup[]) {
     this.names = names;
     this.lookups = lookups;
+    this.isForgiving = lookups.some(({ term }) => term.isForgiven);
   }
 
-  /** False when the row lacks a term. */
-  score({ names, width }: Shelf, row: number): boolean {
+  /** False when the row lacks a term. A row that matches as typed is never charged a typo. */
+  score(shelf: Shelf, row: number): boolean {
+    if (!this.isForgiving) return this.cover(shelf, row);
+    this.leastGrade = GRADE.typoStart;
+    if (!this.cover(shelf, row)) return false;
+    if (this.typos === 0) return true;
+    const { points, openings, typos } = this;
+    this.leastGrade = GRADE.inside;
+    if (!this.cover(shelf, row)) {
+      this.points = points;
+      this.openings = openings;
+      this.typos = typos;
+    }
+    return true;
+  }
+
+  private cover({ names, width }: Shelf, row: number): boolean {
     const { tokens, starts } = this.names;
-    const lookups = this.lookups;
+    const { lookups } = this;
     const shift = FLAG_BITS;
     this.points = this.openings = this.typos = 0;
     let term = 0;
     for (let lookup = lookups[0]; lookup; lookup = lookups[term]) {
       const { codes } = lookup;
-      const joinStarts = lookup.join?.steps;
       let end = term;
       let points = MISSING_TERM;
       let typos = 0;
@@ -52,18 +73,14 @@ export class RowScorer {
         const name = names[row * width + field] ?? 0;
         const stop = (starts[name + 1] ?? 0) - 1;
         for (let at = starts[name] ?? 0; at < stop; at++) {
-          const word = (tokens[at] ?? 0) >> shift;
-          if (codes[word] === 0 && !joinStarts?.has(word)) continue;
-          if (!this.run(term, at, field)) continue;
           const token = tokens[at] ?? 0;
+          if (!codes[token >> shift] || !this.run(term, at, field)) continue;
           const gain =
-            end === term
-              ? 1
-              : typos - this.runTypos ||
-                this.runEnd - end ||
-                this.runPoints - points ||
-                (token & OPENS) - opens;
-          if (gain <= 0) continue;
+            typos - this.runTypos ||
+            this.runEnd - end ||
+            this.runPoints - points ||
+            (token & OPENS) - opens;
+          if (end !== term && gain <= 0) continue;
           end = this.runEnd;
           points = this.runPoints;
           typos = this.runTypos;
@@ -74,7 +91,7 @@ export class RowScorer {
       this.points += points;
       this.openings += opens;
       this.typos += typos;
-      term = Math.max(end, term + 1);
+      term = end === term ? term + 1 : end;
     }
     return true;
   }
@@ -82,7 +99,7 @@ export class RowScorer {
   /** Matches as many terms as it can, from one term and one token on. */
   private run(firstTerm: number, firstToken: number, field: number): boolean {
     const { tokens, connectors } = this.names;
-    const lookups = this.lookups;
+    const { lookups, leastGrade } = this;
     let term = firstTerm;
     let at = firstToken;
     let last = firstToken;
@@ -93,20 +110,20 @@ export class RowScorer {
       const word = (tokens[at] ?? 0) >> FLAG_BITS;
       const code = lookup.codes[word] ?? 0;
       let grade = code & GRADE_MASK;
-      let count = 1 + (code >> GRADE_BITS);
-      if (grade < GRADE.inside && lookup.join) {
+      const count = 1 + ((code >> SPAN_SHIFT) & SPAN_MASK);
+      if (grade < GRADE.inside && code !== 0 && lookup.join) {
         const joined = this.followJoin(lookup.join, at);
         if (joined !== 0) {
           grade = joined;
-          count = 1;
           at = this.joinEnd;
+          // Spaces as they were typed win a tie, here and for a word typed in pieces.
           points--;
         }
       }
-      if (grade === 0) {
+      if (grade < leastGrade) {
         if (term === firstTerm) return false;
-        if (connectors.includes(word)) at++;
-        else break;
+        if (!connectors.includes(word)) break;
+        at++;
         continue;
       }
       if (grade < GRADE.inside) typos++;

@@ -4,42 +4,39 @@ import { toAlbum, toArtist, toSongs } from '../merge/views.ts';
 import type { Catalog, Group } from '../types.ts';
 import { highlight } from './highlight.ts';
 import { findMatches, type Matches } from './matches.ts';
+import { Recent } from './recent.ts';
 import { parseQuery, type Query } from './terms.ts';
 
 /** On equal points an artist leads, since their page holds the songs too. */
 const GROUP_PRIORITY: readonly Group[] = ['artists', 'tracks', 'albums'];
 
-/** Longer lists of first letters are asked for too seldom to be worth their memory. */
+/** Queries such as "s" and "the" start many a search, and cost the most, so their answers are kept. */
+const BROAD_MATCHES = 1000;
+const REMEMBERED_BROAD = 200;
 const MAX_REMEMBERED_ROWS = 100;
 
-/** Every search starts with one, and it matches up to half the catalogue. */
-function isFirstLetter({ terms }: Query): boolean {
-  return terms.length === 1 && /^[a-z]$/.test(terms[0]?.text ?? '');
-}
-
 export function createSearch(roster: Roster) {
-  const firstLetters = new Map<string, Matches>();
+  const broad = new Recent<Matches>(REMEMBERED_BROAD);
   /** A space or an apostrophe leaves the terms as they were. */
-  let latest: { key: string; matches: Matches } | undefined;
+  const latest = new Recent<Matches>(1);
 
   function match(query: Query, ownerId: string | undefined, limit: number) {
     const words = query.terms.map(({ id }) => id);
     const key = JSON.stringify([words, query.accented, ownerId, limit]);
-    if (latest?.key === key) return latest.matches;
     const slotCount = Math.max(0, ...roster.members.map(({ end }) => end));
     const scope = { members: roster.within(ownerId), slotCount, limit };
-    const matches = firstLetters.get(key) ?? findMatches(scope, query);
-    if (isFirstLetter(query) && limit <= MAX_REMEMBERED_ROWS) {
-      firstLetters.set(key, matches);
-    }
-    latest = { key, matches };
+    const matches =
+      latest.get(key) ?? broad.get(key) ?? findMatches(scope, query);
+    const isBroad = matches.totals.tracks >= BROAD_MATCHES;
+    if (isBroad && limit <= MAX_REMEMBERED_ROWS) broad.set(key, matches);
+    latest.set(key, matches);
     return matches;
   }
 
   /** Call when a library changes. */
   function forget(): void {
-    firstLetters.clear();
-    latest = undefined;
+    broad.clear();
+    latest.clear();
   }
 
   const search: Catalog['search'] = (input, options = {}) => {

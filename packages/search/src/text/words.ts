@@ -10,6 +10,8 @@ const WORD = new RegExp(
 /** "Don't" is one word, but "L'amour" and "O'Connor" are two. */
 const CONTRACTION = /\b'(?=(?:[stmd]|ll|re|ve)\b)/g;
 const NOT_PLAIN = /[^a-z0-9 ]/;
+/** What gives a word another spelling, or takes folding. */
+const NOT_SIMPLE = /[^ -~]|[&+$@!'`_]|\b[^\w ]+\b/;
 
 const INNER_PUNCTUATION = /\b[^\w ]+\b|_/g;
 const INNER_BREAK = new RegExp(
@@ -40,12 +42,15 @@ const HAS_LONG_SPELLING = /[äöüøåđ]|\u0308|\u030a/i;
 export const AND = ['and', '+', 'n'];
 export const FEATURING = ['feat', 'ft', 'featuring'];
 
-/** The words of a tag that has only letters, digits, commas and single spaces, as most have. */
+/** A short cut for most tags: their words, if they are in ASCII and have no other spelling. */
 export function plainWords(text: string): string[] | undefined {
-  const lower = text.toLowerCase().replaceAll(', ', ' ');
-  if (NOT_PLAIN.test(lower)) return undefined;
-  const words = lower.split(' ');
-  return words.includes('') ? undefined : words;
+  const lower = text.toLowerCase();
+  if (!NOT_PLAIN.test(lower)) {
+    const words = lower.split(' ');
+    if (!words.includes('')) return words;
+  }
+  if (NOT_SIMPLE.test(lower)) return undefined;
+  return lower.match(ASCII_WORD) ?? undefined;
 }
 
 function withoutApostrophes(folded: string): string {
