@@ -68,6 +68,7 @@ describe('playback', () => {
       true,
       true,
     ]);
+    await clock.advance(1_000);
     player.resume();
     player.playFor(0);
     await settle();

@@ -102,7 +102,7 @@ export function joinSession(options: GuestOptions): GuestSession {
   }
 
   function onRefusal(seq: number, text: string): void {
-    actions.undo(seq);
+    if (!actions.undo(seq)) return;
     show();
     store.notify(text);
   }
@@ -226,6 +226,8 @@ export function joinSession(options: GuestOptions): GuestSession {
       }),
 
     async close() {
+      // Between two connections this dials once more, so that the host still hears of it.
+      line.wake();
       send({ type: 'leave', payload: {} });
       end(null);
     },

@@ -69,8 +69,11 @@ export function createPendingActions(
       pending = pending.filter(({ seq }) => seq > ackedSeq);
     },
 
-    undo(refusedSeq: number): void {
+    /** False for a refusal heard before: the host repeats them on each new connection. */
+    undo(refusedSeq: number): boolean {
+      const before = pending;
       pending = pending.filter(({ seq }) => seq !== refusedSeq);
+      return pending.length < before.length;
     },
 
     /** The host's queue as it will be if it accepts everything. */

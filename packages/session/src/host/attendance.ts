@@ -68,6 +68,9 @@ export function createAttendance(options: AttendanceOptions) {
         hasLeft: false,
         lastHeardMs: awakeMs(),
       } satisfies Partial<Guest>);
+      // These go ahead of the state that acknowledges them, or a second drop could undo an action without a word.
+      for (const [seq, text] of guest.run.refusals)
+        link.send({ type: 'error', payload: { seq, text } });
       onChange();
       return identified;
     },
@@ -79,8 +82,9 @@ export function createAttendance(options: AttendanceOptions) {
 
     expel(deviceId: string): void {
       const guest = roster.get(deviceId);
-      if (!guest || guest.presence === 'gone') return;
+      if (!guest) return;
       roster.ban(deviceId);
+      if (guest.hasLeft) return;
       hangUp(guest, SAY.removedByHost);
       depart(guest, SAY.wasRemoved(guest.name));
     },

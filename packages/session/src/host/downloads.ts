@@ -12,9 +12,8 @@ import type { Item, Queue } from './queue.ts';
 import type { Guest, Roster } from './roster.ts';
 import type { Shelf } from './shelf.ts';
 import type { SongFiles } from './song-files.ts';
+import { STALL_MS } from './source.ts';
 
-/** Long enough for an iPhone to export a song from its Music library. */
-const STALL_MS = 45_000;
 const WINDOW_BYTES = LIMITS.chunkWindow * LIMITS.chunkBytes;
 
 interface Transfer {
@@ -32,6 +31,8 @@ interface Transfer {
 /** The one transfer that a connection carries. It ends with the connection, and resumes on the next. */
 interface Lane {
   lastTransferId: number;
+  /** The last one that the guest itself brought to an end, so nothing of it can still be on its way. */
+  endedTransferId: number;
   transfer: Transfer | null;
 }
 
@@ -56,7 +57,11 @@ export function createDownloads(options: DownloadsOptions) {
   const disowned = new WeakMap<Item, number | undefined>();
 
   function laneOf(link: Link): Lane {
-    const lane = lanes.get(link) ?? { lastTransferId: 0, transfer: null };
+    const lane = lanes.get(link) ?? {
+      lastTransferId: 0,
+      endedTransferId: 0,
+      transfer: null,
+    };
     lanes.set(link, lane);
     return lane;
   }
@@ -90,14 +95,16 @@ export function createDownloads(options: DownloadsOptions) {
     link: Link,
     transferId: number,
   ): Result<Transfer | null, string> {
-    const { transfer, lastTransferId } = laneOf(link);
-    if (transferId < 1 || transferId > lastTransferId)
+    const { transfer, lastTransferId, endedTransferId } = laneOf(link);
+    if (transferId <= endedTransferId || transferId > lastTransferId)
       return fail(SAY.unaskedChunk);
     return ok(transfer?.id === transferId ? transfer : null);
   }
 
   function end(link: Link): void {
-    laneOf(link).transfer = null;
+    const lane = laneOf(link);
+    lane.endedTransferId = lane.lastTransferId;
+    lane.transfer = null;
     options.onChange();
   }
 

@@ -50,23 +50,17 @@ export function createGuestMessageHandler(options: GuestMessagesOptions) {
   function act(guest: Guest, action: Message<'queueAdd' | 'vote'>): void {
     const { run } = guest;
     const { seq } = action;
-    const tellRefusal = () => {
-      const text = run.refusals.get(seq);
-      if (text && guest.run === run)
-        guest.link?.send({ type: 'error', payload: { seq, text } });
-    };
-    if (seq <= run.lastSeq) {
-      tellRefusal();
-      return;
-    }
+    if (seq <= run.lastSeq) return;
     run.lastSeq = seq;
 
     const conclude = (refusal: Refusal) => {
       const hasWaited = run.unfinished.delete(seq);
       // A prompt refusal changes nothing, so a flood of them is never broadcast.
       if (refusal === null || hasWaited) onChange();
-      if (refusal !== null) recordRefusal(run, seq, refusal);
-      tellRefusal();
+      if (refusal === null) return;
+      recordRefusal(run, seq, refusal);
+      if (guest.run === run)
+        guest.link?.send({ type: 'error', payload: { seq, text: refusal } });
     };
     const outcome = perform(guest, action);
     if (outcome instanceof Promise) {
@@ -79,8 +73,7 @@ export function createGuestMessageHandler(options: GuestMessagesOptions) {
     if (library && library.trackCount > LIMITS.libraryTracks)
       return SAY.libraryTooLarge;
     // It will say the same after its next hello, so dropping the connection loses nothing.
-    if (guest.run.libraryRevision !== library?.revision && !guest.mayAct())
-      attendance.hangUp(guest);
+    if (!guest.mayAct()) attendance.hangUp(guest);
     else if (library) shelf.expect(guest, library);
     else attendance.stopSharing(guest.deviceId);
     onChange();

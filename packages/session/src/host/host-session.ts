@@ -70,6 +70,7 @@ export function hostSession(options: HostOptions): HostSession {
   const ownSongs = createOwnSongs({
     library: () => ownLibrary,
     supports,
+    awakeMs,
     onChange,
   });
   const streams = createStreams({ soundCloud, clock, onChange });
@@ -90,6 +91,7 @@ export function hostSession(options: HostOptions): HostSession {
     queue,
     sources,
     clock,
+    awakeMs,
     announce,
     onSong: cover.follow,
     onChange,
@@ -165,6 +167,7 @@ export function hostSession(options: HostOptions): HostSession {
     attendance.review(hasSlept);
     door.dismissSilent();
     downloads.skipStalled();
+    ownSongs.giveUpOnStalled();
     if (playback.needsLink()) onChange();
   }
 

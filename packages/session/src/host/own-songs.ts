@@ -2,12 +2,19 @@ import type { AudioExtension, AudioFile } from '@group-music/protocol';
 import type { OwnLibrary } from '../shared/own-library.ts';
 import { WHY } from '../shared/words.ts';
 import type { Item } from './queue.ts';
-import { CLOSED, type Source } from './source.ts';
+import { CLOSED, type Source, STALL_MS } from './source.ts';
 
 export interface OwnSongsOptions {
   library(): OwnLibrary | null;
   supports(extension: AudioExtension): boolean;
+  awakeMs(): number;
   onChange(): void;
+}
+
+interface Slot {
+  readonly openedAtMs: number;
+  /** Null while opening. */
+  file: AudioFile | null;
 }
 
 export type OwnSongs = ReturnType<typeof createOwnSongs>;
@@ -16,10 +23,10 @@ export type OwnSongs = ReturnType<typeof createOwnSongs>;
 export function createOwnSongs({
   library,
   supports,
+  awakeMs,
   onChange,
 }: OwnSongsOptions) {
-  /** Null while opening. */
-  const open = new Map<Item, { file: AudioFile | null }>();
+  const open = new Map<Item, Slot>();
   const faults = new WeakMap<Item, string>();
 
   return {
@@ -35,7 +42,7 @@ export function createOwnSongs({
     async open(item: Item): Promise<void> {
       const from = library();
       if (!from || open.has(item)) return;
-      const slot: { file: AudioFile | null } = { file: null };
+      const slot: Slot = { openedAtMs: awakeMs(), file: null };
       open.set(item, slot);
       const opened = await from.open(item.track.id);
 
@@ -46,6 +53,15 @@ export function createOwnSongs({
       } else if (open.get(item) === slot) slot.file = opened.value;
       else opened.value.close();
       onChange();
+    },
+
+    /** A song keeps its turn while it opens, so one that never opens would silence the party. */
+    giveUpOnStalled(): void {
+      for (const [item, { file, openedAtMs }] of open) {
+        if (file || awakeMs() - openedAtMs < STALL_MS) continue;
+        faults.set(item, WHY.unreadable);
+        onChange();
+      }
     },
 
     keepOnly(items: readonly (Item | null)[]): void {

@@ -11,12 +11,15 @@ const ERRORS_BEFORE_PAUSE = 3;
 const DRIFT_MS = 1_000;
 /** A stream that played this long since its last new link has expired anew; one that didn't is broken. */
 const PLAYED_SINCE_RETRY_MS = 30_000;
+/** For this long after Pause, a report of playing may date from before it. A true one is repeated. */
+const STALE_STATUS_MS = 1_000;
 
 export interface PlaybackOptions {
   readonly player: Player;
   readonly queue: Queue;
   readonly sources: Sources;
   readonly clock: Clock;
+  awakeMs(): number;
   announce(text: string): void;
   /** The playing item and its address, once the player has it; nothing when it ends. */
   onSong(song: { item: Item; uri: string } | null): void;
@@ -32,7 +35,8 @@ export type Playback = ReturnType<typeof createPlayback>;
 
 /** Decides what plays now and next, and keeps the player in step with that. */
 export function createPlayback(options: PlaybackOptions) {
-  const { player, queue, sources, clock, announce, onSong, onChange } = options;
+  const { player, queue, sources, clock, awakeMs, announce, onSong, onChange } =
+    options;
   let view: PlaybackView = {
     positionMs: 0,
     measuredAt: clock.now(),
@@ -41,10 +45,12 @@ export function createPlayback(options: PlaybackOptions) {
   };
   /** What the player holds, which lags the queue while a song opens. */
   let heldId: string | null = null;
-  let heldNext: PlayerItem | null = null;
+  /** Undefined after `ended`, when a successor set too late for the old song may be following the new one. */
+  let heldNext: PlayerItem | null | undefined = null;
   let successor: Item | null = null;
   let reportedMs = 0;
   let retriedAtMs: number | null = null;
+  let pausedAtMs = Number.NEGATIVE_INFINITY;
   let errorsInARow = 0;
 
   function setView(change: Partial<PlaybackView>): void {
@@ -68,6 +74,8 @@ export function createPlayback(options: PlaybackOptions) {
     for (const item of queue.upcoming()) {
       if (item === next) break;
       const source = sources.of(item);
+      // With nothing ready, the turn goes to the first song that can still arrive.
+      if (source.kind === 'arriving' && !next) break;
       if (source.kind !== 'lost') continue;
       queue.remove(item.id);
       announce(SAY.skipped(item.track, source.why));
@@ -117,16 +125,19 @@ export function createPlayback(options: PlaybackOptions) {
 
   function loadSuccessor(): void {
     successor = queue.upcoming().find(isPlayable) ?? null;
-    if (successor && !view.isPaused) sources.open(successor);
+    // A stream's link would only grow old during a pause. A file is loaded, or Next on the lock screen does nothing.
+    if (successor && !(view.isPaused && successor.track.source !== 'local'))
+      sources.open(successor);
     const source = successor && sources.of(successor);
     const next =
       successor && source?.kind === 'ready'
         ? playerItem(successor, source.uri)
         : null;
-    if (
-      heldId !== null &&
-      (next?.id !== heldNext?.id || next?.uri !== heldNext?.uri)
-    ) {
+    const isHeld =
+      heldNext !== undefined &&
+      next?.id === heldNext?.id &&
+      next?.uri === heldNext?.uri;
+    if (heldId !== null && !isHeld) {
       heldNext = next;
       player.setNext(next);
     }
@@ -143,7 +154,7 @@ export function createPlayback(options: PlaybackOptions) {
   function onEnded(nextId: string | null): void {
     errorsInARow = 0;
     heldId = nextId;
-    heldNext = null;
+    heldNext = undefined;
     // The player moved on by itself, maybe to a song that left the queue in the same instant.
     const next = queue.upcoming().find(({ id }) => id === nextId);
     const source = next && sources.of(next);
@@ -177,11 +188,14 @@ export function createPlayback(options: PlaybackOptions) {
   }
 
   function onStatus(positionMs: number, isPaused: boolean): void {
-    reportedMs = positionMs;
+    if (view.isPaused && !isPaused && awakeMs() - pausedAtMs < STALE_STATUS_MS)
+      return;
+    // A player that is still loading may give NaN or less than zero, which no `state` can carry.
+    if (Number.isFinite(positionMs)) reportedMs = Math.max(0, positionMs);
     const hasDrifted =
-      Math.abs(positionMs - positionAt(view, clock.now())) > DRIFT_MS;
+      Math.abs(reportedMs - positionAt(view, clock.now())) > DRIFT_MS;
     if (hasDrifted || isPaused !== view.isPaused)
-      setView({ positionMs, isPaused });
+      setView({ positionMs: reportedMs, isPaused });
   }
 
   return {
@@ -203,6 +217,7 @@ export function createPlayback(options: PlaybackOptions) {
     pause(): void {
       if (view.isPaused || !queue.playing()) return;
       if (heldId !== null) player.pause();
+      pausedAtMs = awakeMs();
       setView({ isPaused: true });
     },
 

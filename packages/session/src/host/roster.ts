@@ -72,6 +72,8 @@ export function createRoster({
     if (known?.earlierRunIds.includes(payload.runId))
       return SAY.joinedElsewhere;
     if (known && known.presence !== 'gone') return null;
+    // Each return is a toast on every phone.
+    if (known?.hasLeft && !known.mayAct()) return SAY.tooFast;
     const hasSeat = present().length + 1 < LIMITS.participants;
     return hasSeat && (known || makeRoomForStranger()) ? null : SAY.sessionFull;
   }

@@ -38,7 +38,7 @@ export function createSongFiles({
   onWhole,
 }: SongFilesOptions) {
   const songs = new Map<Item, Song>();
-  const removals = new Set<Promise<unknown>>();
+  const removals = new Map<Copy, Promise<unknown>>();
   let budgetBytes: number = LIMITS.cacheBytes;
   let lastFileNumber = 0;
 
@@ -46,10 +46,10 @@ export function createSongFiles({
     const { copy } = song;
     if (!copy) return;
     song.copy = null;
-    const removal: Promise<unknown> = copy.writes
+    const removal = copy.writes
       .then(() => copy.file.remove())
-      .then(() => removals.delete(removal));
-    removals.add(removal);
+      .then(() => removals.delete(copy));
+    removals.set(copy, removal);
   }
 
   function createCopy({ extension }: FileInfo): Copy {
@@ -58,7 +58,7 @@ export function createSongFiles({
       receivedBytes: 0,
       writtenBytes: 0,
       // An evicted file must be off the disk before another takes its room.
-      writes: Promise.all(removals),
+      writes: Promise.all(removals.values()),
       uri: null,
     };
   }
@@ -66,6 +66,8 @@ export function createSongFiles({
   function measureBudget(): void {
     let ownBytes = 0;
     for (const { copy } of songs.values()) ownBytes += copy?.writtenBytes ?? 0;
+    // A file on its way out still fills the disk, and its room is about to be free.
+    for (const copy of removals.keys()) ownBytes += copy.writtenBytes;
     const diskBytes =
       ownBytes + Math.max(0, cache.freeBytes() - DISK_RESERVE_BYTES);
     budgetBytes = Math.min(LIMITS.cacheBytes, diskBytes);
@@ -158,7 +160,7 @@ export function createSongFiles({
     async clear(): Promise<void> {
       for (const song of songs.values()) discard(song);
       songs.clear();
-      await Promise.all(removals);
+      await Promise.all(removals.values());
       await cache.clear();
     },
   };

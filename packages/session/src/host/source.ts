@@ -8,5 +8,8 @@ export type Source =
   /** It is skipped if its turn comes. */
   | { readonly kind: 'lost'; readonly why: string };
 
+/** Long enough for an iPhone to export a song from its Music library. */
+export const STALL_MS = 45_000;
+
 export const CLOSED: Source = { kind: 'closed' };
 export const ARRIVING: Source = { kind: 'arriving' };

@@ -23,25 +23,29 @@ export function createStreams({ soundCloud, clock, onChange }: StreamsOptions) {
   const links = new WeakMap<Item, { uri: string; signedAt: number }>();
   const resolving = new WeakSet<Item>();
   const refused = new WeakSet<Item>();
+  /** A server's error over one track says nothing of the others. */
+  const faultedAt = new WeakMap<Item, number>();
   let failedAt: number | null = null;
 
   const isWithin = (since: number | null | undefined, ms: number) =>
     typeof since === 'number' && Math.abs(clock.now() - since) < ms;
   const isOffline = () => isWithin(failedAt, OFFLINE_FOR_MS);
+  const isFaulty = (item: Item) =>
+    refused.has(item) || isWithin(faultedAt.get(item), OFFLINE_FOR_MS);
   const needsLink = (item: Item) =>
     !resolving.has(item) &&
     !isOffline() &&
+    !isFaulty(item) &&
     !isWithin(links.get(item)?.signedAt, RENEW_AFTER_MS);
 
   return {
     /** Whether a call to `open` would ask SoundCloud. */
-    needsLink: (item: Item) => !refused.has(item) && needsLink(item),
+    needsLink,
     forget: (item: Item) => links.delete(item),
 
     sourceOf(item: Item): Source {
       const link = links.get(item);
-      if (refused.has(item))
-        return { kind: 'lost', why: WHY.soundCloudRefused };
+      if (isFaulty(item)) return { kind: 'lost', why: WHY.soundCloudRefused };
       if (isOffline()) return { kind: 'lost', why: WHY.soundCloudOffline };
       return link && isWithin(link.signedAt, TRUST_FOR_MS)
         ? { kind: 'ready', uri: link.uri }
@@ -57,6 +61,7 @@ export function createStreams({ soundCloud, clock, onChange }: StreamsOptions) {
       resolving.delete(item);
       if (link.ok) links.set(item, { uri: link.value, signedAt });
       else if (link.error === 'notPlayable') refused.add(item);
+      else if (link.error === 'serviceError') faultedAt.set(item, clock.now());
       else failedAt = clock.now();
       onChange();
     },

@@ -34,7 +34,7 @@ export interface Player {
   supports(extension: AudioExtension): boolean;
   /** Plays `item` now, using the loaded successor if that is it, and then holds no next item. Emits no `ended`. */
   start(item: PlayerItem, positionMs: number): void;
-  /** Replaces the successor. Called only after `start`, and only when its id or uri changes. */
+  /** Replaces the successor. Called only after `start`: when its id or uri changes, and once after each `ended`. */
   setNext(item: PlayerItem | null): void;
   /** Gives the lock screen the playing song's cover, which is read after the song starts. */
   showCover(id: string, uri: string): void;

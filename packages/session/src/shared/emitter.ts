@@ -1,4 +1,4 @@
-import type { Cancel } from '@group-music/protocol';
+import { attempt, type Cancel } from '@group-music/protocol';
 
 export interface Emitter<Event> {
   listen(listener: (event: Event) => void): Cancel;
@@ -13,7 +13,11 @@ export function createEmitter<Event = void>(): Emitter<Event> {
       return () => listeners.delete(listener);
     },
     emit(event) {
-      for (const listener of [...listeners]) listener(event);
+      for (const listener of [...listeners]) {
+        const called = attempt(() => listener(event));
+        // A screen's fault must not stop the engine halfway through a change, so it is reported afterwards.
+        if (!called.ok) void Promise.reject(called.error);
+      }
     },
   };
 }

@@ -17,11 +17,20 @@ export interface FakePlayer extends Player {
   /** The song runs out, or Next is pressed on the lock screen. */
   finish(): void;
   fail(): void;
+  /** Keeps events back until `releaseEvents`, as a busy phone does. */
+  holdEvents(): void;
+  releaseEvents(): void;
 }
 
 /** A player that the test moves by hand. It throws when the session breaks the port's contract. */
 export function createFakePlayer(): FakePlayer {
   const events = createEmitter<PlayerEvent>();
+  let heldEvents: PlayerEvent[] | null = null;
+
+  function report(event: PlayerEvent): void {
+    if (heldEvents) heldEvents.push(event);
+    else events.emit(event);
+  }
 
   function hold(item: PlayerItem | null, positionMs = 0): void {
     if (player.isReleased)
@@ -73,7 +82,7 @@ export function createFakePlayer(): FakePlayer {
       const { current, isPaused } = player;
       if (!current) return;
       if (!isPaused) player.positionMs += ms;
-      events.emit({
+      report({
         type: 'status',
         id: current.id,
         positionMs: player.positionMs,
@@ -84,13 +93,21 @@ export function createFakePlayer(): FakePlayer {
       const { current, next } = player;
       if (!current) return;
       hold(next);
-      events.emit({ type: 'ended', id: current.id, nextId: next?.id ?? null });
+      report({ type: 'ended', id: current.id, nextId: next?.id ?? null });
+    },
+    holdEvents() {
+      heldEvents = [];
+    },
+    releaseEvents() {
+      const late = heldEvents ?? [];
+      heldEvents = null;
+      for (const event of late) events.emit(event);
     },
     fail() {
       const { current } = player;
       if (!current) return;
       hold(null);
-      events.emit({ type: 'failed', id: current.id });
+      report({ type: 'failed', id: current.id });
     },
   };
   return player;

@@ -5,6 +5,7 @@ export interface MemoryCache extends SessionCache {
   diskBytes: number;
   usedBytes(): number;
   fileCount(): number;
+  has(uri: string): boolean;
   /** A finished file's content. */
   read(uri: string): Uint8Array | undefined;
 }
@@ -18,6 +19,7 @@ export function createMemoryCache(): MemoryCache {
       [...files.values()].reduce((sum, { size }) => sum + size, 0),
     freeBytes: () => Math.max(0, cache.diskBytes - cache.usedBytes()),
     fileCount: () => files.size,
+    has: (uri) => files.has(uri),
     clear: async () => files.clear(),
 
     read(uri) {
