@@ -48,7 +48,7 @@ export function soundCloudSong(title, more = {}) {
 }
 
 /** One device's session, driven by song titles. */
-function person(session, list) {
+export function person(session, list) {
   const notices = [];
   session.onNotice((text) => notices.push(text));
   const library = createMemoryLibrary(list ?? []);

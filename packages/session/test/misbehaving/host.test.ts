@@ -1,0 +1,182 @@
+import { once } from 'node:events';
+import { setImmediate } from 'node:timers/promises';
+import {
+  itemsTable,
+  LIMITS,
+  PROTOCOL_VERSION,
+  peopleTable,
+} from '@group-music/protocol';
+import { wrapWebSocket } from '@group-music/websocket';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { WebSocketServer } from 'ws';
+import { askSummary } from '../../src/index.ts';
+import { createFakeClock } from '../../src/testing/index.ts';
+import { song } from '../support/party.ts';
+import { dial, eventually, realGuest } from './loopback.ts';
+import { createPeer } from './peer.ts';
+
+const person = (deviceId) => ({
+  deviceId,
+  name: deviceId,
+  presence: 'connected',
+});
+const row = (key, more) => ({
+  id: key.replace(/\W/g, ''),
+  owner: 1,
+  key,
+  title: key,
+  artist: '',
+  album: '',
+  durationMs: 0,
+  addedBy: 0,
+  addedAfterMs: 0,
+  ...more,
+});
+const stateOf = (rows, changes) => ({
+  startedAt: 0,
+  people: peopleTable.write(['host', 'bo'].map(person)),
+  items: itemsTable.write(rows),
+  marks: 'q..'.repeat(rows.length),
+  acks: [0, 0],
+  positionMs: 0,
+  isPaused: false,
+  problem: null,
+  ...changes,
+});
+
+async function listen() {
+  const server = new WebSocketServer({ host: '127.0.0.1', port: 0 });
+  onTestFinished(() => server.close());
+  await once(server, 'listening');
+  return {
+    port: server.address().port,
+    clock: createFakeClock(setImmediate),
+    rogue: once(server, 'connection').then(([webSocket]) =>
+      createPeer(webSocket, 'host'),
+    ),
+  };
+}
+
+/** A real guest that shares "Queued" and "Other", in the hands of a scripted host. */
+async function joinRogueHost() {
+  const { port, clock, rogue: connected } = await listen();
+  const bo = realGuest(port, clock, 'bo', [song('Queued'), song('Other')]);
+  const rogue = await connected;
+  rogue.send('state', stateOf([row('Queued'), row('Private')]));
+  await eventually(() => expect(bo.view().status).toBe('open'));
+
+  async function expectGuestToLeave() {
+    await rogue.closed;
+    expect(bo.view().endMessage).toMatch(/^A message could not be read/);
+    expect([bo.titles(), bo.view().artworkUri]).toEqual([
+      ['Queued', 'Private'],
+      null,
+    ]);
+  }
+  return { bo, rogue, expectGuestToLeave };
+}
+
+describe('a host that asks for a file', () => {
+  test('gets one that is shared and queued', async () => {
+    const { rogue } = await joinRogueHost();
+    rogue.send('fileRequest', { transferId: 1, trackId: 'bo:Queued' });
+    expect(await rogue.next('fileInfo')).toMatchObject({ size: 1_000 });
+  });
+
+  test.each([
+    ['shared but not queued', 'bo:Other'],
+    ['queued but not shared', 'bo:Private'],
+    ['named under another owner', 'host:Queued'],
+    ['named by a path', 'bo:../../private/Queued'],
+    ['named by an address', 'file:///private/Queued'],
+  ])('is refused one that is %s', async (_, trackId) => {
+    const { bo, rogue } = await joinRogueHost();
+    rogue.send('fileRequest', { transferId: 1, trackId });
+    rogue.send('fileAck', { transferId: 1, offset: 0 });
+    expect(await rogue.next('fileError')).toEqual({
+      transferId: 1,
+      reason: 'notShared',
+    });
+    expect([bo.library.openCount(), bo.view().status]).toEqual([0, 'open']);
+  });
+
+  test('gets no more of it once it has left the queue', async () => {
+    const { bo, rogue } = await joinRogueHost();
+    rogue.send('fileRequest', { transferId: 1, trackId: 'bo:Queued' });
+    await rogue.next('fileInfo');
+    rogue.send('state', stateOf([]));
+    rogue.send('fileAck', { transferId: 1, offset: 0 });
+    rogue.send('end');
+    await rogue.closed;
+    expect(rogue.inbox.map(({ type }) => type)).not.toContain('fileChunk');
+    expect(bo.library.openCount()).toBe(0);
+  });
+});
+
+describe('an artwork address', () => {
+  const playing = (artworkUri) =>
+    stateOf([row('soundcloud:tracks:1', { owner: undefined, artworkUri })], {
+      marks: '>..',
+    });
+
+  test('on SoundCloud’s image servers is shown', async () => {
+    const { bo, rogue } = await joinRogueHost();
+    const uri = 'https://i1.sndcdn.com/art.jpg';
+    rogue.send('state', playing(uri));
+    await eventually(() => expect(bo.view().artworkUri).toBe(uri));
+  });
+
+  test.each([
+    'http://i1.sndcdn.com/art.jpg',
+    'https://tracker.invalid/art.jpg',
+    'https://i1.sndcdn.com.tracker.invalid/art.jpg',
+    'https://i1.sndcdn.com@tracker.invalid/art.jpg',
+    'https://tracker.invalid/i1.sndcdn.com/art.jpg',
+    'file:///private/photo.jpg',
+    'data:image/svg+xml,<svg/>',
+  ])('%s never reaches a screen', async (uri) => {
+    const { rogue, expectGuestToLeave } = await joinRogueHost();
+    rogue.send('state', playing(uri));
+    await expectGuestToLeave();
+  });
+
+  test('cannot pass as a cover', async () => {
+    const { rogue, expectGuestToLeave } = await joinRogueHost();
+    const jpegBase64 = '"),url("https://tracker.invalid/';
+    rogue.send('artwork', { itemId: 'Queued', jpegBase64 });
+    await expectGuestToLeave();
+  });
+});
+
+describe('a guest leaves, and says why, at a state with', () => {
+  const numbered = (count, make) =>
+    Array.from({ length: count }, (_, index) => make(`n${index}`));
+  const crowd = numbered(LIMITS.participants + 1, person);
+
+  test.each([
+    ['a missing field', stateOf([], { acks: undefined })],
+    ['a table that is no table', stateOf([], { items: 'nonsense' })],
+    ['too few marks', stateOf([row('A')], { marks: 'q' })],
+    ['an unknown mark', stateOf([row('A')], { marks: '?..' })],
+    ['an owner who is nobody', stateOf([row('A', { owner: 7 })])],
+    ['a path for a song', stateOf([row('../A')])],
+    ['a negative position', stateOf([], { positionMs: -1 })],
+    ['a control character', stateOf([], { problem: '\u001b[2J' })],
+    ['13 people', stateOf([], { people: peopleTable.write(crowd) })],
+    ['202 items', stateOf(numbered(LIMITS.queueItems + 2, row))],
+  ])('%s', async (_, state) => {
+    const { rogue, expectGuestToLeave } = await joinRogueHost();
+    rogue.send('state', state);
+    await expectGuestToLeave();
+  });
+});
+
+test.each([
+  ['an older', -1, /The host has an older version/],
+  ['a newer', 1, /Update yours to join/],
+])('%s host shows which side must update', async (_, step, advice) => {
+  const { port, clock, rogue } = await listen();
+  const summary = askSummary(wrapWebSocket(dial(port)), clock);
+  (await rogue).send('summary', { version: PROTOCOL_VERSION + step });
+  expect((await summary).error).toMatch(advice);
+});

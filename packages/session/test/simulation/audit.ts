@@ -1,0 +1,75 @@
+// Invariants 1, 2 and 8: what must be true once the network has settled, and after the end.
+// Each function lists what is not true yet, as [invariant, what].
+import { isDeepStrictEqual } from 'node:util';
+
+const FAIR_ENDINGS =
+  /^Session ended$|^Couldn’t reach|removed you|another window/;
+
+function shown({ session }) {
+  const { status, participants, nowPlaying, queue, playback, libraries } =
+    session.view();
+  const { isPaused } = playback;
+  const titles = [...libraries].map(([owner, tracks]) => [
+    owner,
+    tracks.map(({ title }) => title).join(),
+  ]);
+  const songs = Object.fromEntries(titles);
+  return { status, participants, nowPlaying, queue, isPaused, songs };
+}
+
+function* unsettledActions(world, { id, run }) {
+  const { nowPlaying, queue } = world.host.session.view();
+  if (run.sent.size < run.quietTaps) yield `${id} never sent a tap`;
+  const lastVotes = new Map();
+  for (const [seq, { type, payload, at }] of run.sent) {
+    if (!run.delivered.has(seq)) yield `${id}'s action ${seq} never arrived`;
+    if (run.refused.has(seq)) {
+      if (!run.shown.has(seq)) yield `${id} never saw refusal ${seq}`;
+    } else if (type === 'vote') lastVotes.set(payload.itemId, payload.vote);
+    else {
+      const { trackId } = payload;
+      const tookEffect =
+        [nowPlaying, ...queue].some((item) => item?.track.id === trackId) ||
+        world.listedAt.get(trackId) >= at ||
+        world.withdrawnAt.get(trackId.split(':')[0]) >= at ||
+        world.toastedAt.get(trackId.split(':').at(-1)) >= at;
+      if (!tookEffect) yield `${id}'s add of ${trackId} vanished`;
+    }
+  }
+  for (const { id: itemId, track, votes } of queue) {
+    // Adding a queued song is a vote too, and may land after a later one.
+    if (!lastVotes.has(itemId) || world.adders.has(`${id} ${track.id}`))
+      continue;
+    if ((votes.get(id) ?? 0) !== lastVotes.get(itemId))
+      yield `${id}'s vote on ${track.title} vanished`;
+  }
+}
+
+export function* disagreements(world) {
+  const truth = shown(world.host);
+  for (const guest of world.guests) {
+    const { endMessage } = guest.session.view();
+    if (endMessage && !FAIR_ENDINGS.test(endMessage))
+      yield [1, `${guest.id} was thrown out: ${endMessage}`];
+    if (!guest.isIn()) continue;
+    for (const [part, value] of Object.entries(shown(guest))) {
+      if (!isDeepStrictEqual(value, truth[part]))
+        yield [1, `${guest.id} and the host differ on ${part}`];
+    }
+    for (const what of unsettledActions(world, guest)) yield [2, what];
+  }
+}
+
+export function* leftovers({ host, guests, clock, sockets, libraries }) {
+  const counts = {
+    'cached files': host.cache.fileCount(),
+    'open files': libraries.reduce((sum, each) => sum + each.openCount(), 0),
+    covers: host.openCovers,
+    sockets: sockets.filter(({ isClosed }) => !isClosed).length,
+    timers: clock.timerCount(),
+    players: host.speaker.player.isReleased ? 0 : 1,
+    guests: guests.filter((guest) => guest.isIn()).length,
+  };
+  for (const [what, count] of Object.entries(counts))
+    if (count !== 0) yield [8, `${what} left after the end: ${count}`];
+}

@@ -1,0 +1,62 @@
+import { createLocalSoundCloud } from '@group-music/soundcloud/testing';
+import { hostSession } from '../../src/index.ts';
+import { createMemoryCache } from '../../src/testing/index.ts';
+import { SESSION_ID, soundCloudSong } from '../support/party.ts';
+import { createDevice } from './device.ts';
+import { createSpeaker } from './speaker.ts';
+
+export const CLOUD_SONGS = [
+  ...[1, 2, 3].map((number) => soundCloudSong(`cloud-${number}`)),
+  soundCloudSong('snippet', { streamable: false }),
+];
+
+/** The phone on the speaker: the real host engine, on a disk and a SoundCloud that take their time. */
+export function createHost(world) {
+  const host = createDevice(world, 'host');
+  const cache = createMemoryCache();
+  const soundCloud = createLocalSoundCloud(CLOUD_SONGS);
+  const speaker = createSpeaker(world, host);
+
+  const delayed =
+    (call, delayMs) =>
+    async (...input) => {
+      await host.busy(delayMs());
+      return call(...input);
+    };
+  const onDisk = (call) => delayed(call, () => host.diskMs);
+  const online = (call) => delayed(call, () => world.chance.between(0, 900));
+
+  function takeCover() {
+    host.openCovers += 1;
+    const release = () => {
+      host.openCovers -= 1;
+    };
+    return { uri: 'file:///cover.jpg', jpegBase64: 'AAAA', release };
+  }
+
+  host.session = hostSession({
+    sessionId: SESSION_ID,
+    profile: { deviceId: host.id, displayName: host.id },
+    clock: host.clock,
+    player: speaker.port,
+    readCover: onDisk(takeCover),
+    cache: {
+      ...cache,
+      create(fileName) {
+        const { append, finish, remove } = cache.create(fileName);
+        return {
+          append: onDisk(append),
+          finish: onDisk(finish),
+          remove: onDisk(remove),
+        };
+      },
+    },
+    soundCloud: {
+      search: online(soundCloud.search),
+      track: online(soundCloud.track),
+      streamUrl: online(soundCloud.streamUrl),
+    },
+  });
+  host.share();
+  return Object.assign(host, { cache, soundCloud, speaker, openCovers: 0 });
+}

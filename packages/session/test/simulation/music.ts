@@ -1,0 +1,55 @@
+import { LIMITS } from '@group-music/protocol';
+import { createMemoryLibrary } from '../../src/testing/index.ts';
+import { createChance } from './chance.ts';
+
+const CHUNK = LIMITS.chunkBytes;
+const SIZES = [1, 900, 20_000, CHUNK, CHUNK + 1, 4 * CHUNK, 7 * CHUNK + 5];
+
+/** Every file is a different stretch of the same noise, so making one costs nothing. */
+const noise = createChance(0);
+const NOISE = new Uint8Array(16 * CHUNK).map(() => noise.between(0, 255));
+
+/** Gives a song new content of the same size, and remembers all that it has ever held. */
+export function rewrite(song, chance) {
+  const start = chance.between(0, 8 * CHUNK);
+  song.bytes = NOISE.subarray(start, start + song.size);
+  song.version = String(song.contents.push(song.bytes));
+}
+
+export function compose(world, ownerId) {
+  const { chance, songs } = world;
+  const title = `${ownerId}-${songs.size}`;
+  const song = {
+    assetId: title,
+    title,
+    artist: 'Artist',
+    album: 'Album',
+    durationMs: chance.between(8_000, 40_000),
+    extension: chance.odds(0.04) ? 'ogg' : 'mp3',
+    size: chance.pick(SIZES),
+    contents: [],
+  };
+  rewrite(song, chance);
+  songs.set(title, song);
+  return song;
+}
+
+/** The device's songs as they are now, on storage that takes a while to answer. */
+export function shelve(world, device) {
+  const library = createMemoryLibrary([...device.songs]);
+  world.libraries.push(library);
+  return {
+    entries: library.entries,
+    async open(assetId) {
+      await device.busy(world.chance.pick([0, 0, 20, 400]));
+      const file = await library.open(assetId);
+      return {
+        ...file,
+        async read(offset, length) {
+          await device.busy(device.diskMs);
+          return file.read(offset, length);
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,115 @@
+// What people do. Each deed gets the world and the device in hand.
+import { soundCloudTrack } from '@group-music/protocol';
+import { isPending } from '../../src/index.ts';
+import { CLOUD_SONGS } from './host.ts';
+import { compose, rewrite } from './music.ts';
+
+function tap(world, device, deed, act) {
+  const { run } = device;
+  const noticesBefore = run?.notices.length;
+  world.deeds.push({ by: device.id, ...deed });
+  act();
+  if (run && run.notices.length === noticesBefore) run.quietTaps += 1;
+}
+
+export function addTrack(world, device, track) {
+  world.adders.add(`${device.id} ${track.id}`);
+  tap(world, device, { trackId: track.id }, () => device.session.add(track));
+}
+
+export function add(world, device) {
+  const { chance } = world;
+  const { session } = device;
+  const track = chance.odds(0.15)
+    ? soundCloudTrack(chance.pick(CLOUD_SONGS))
+    : chance.pick([...session.view().libraries.values()].flat());
+  if (track) addTrack(world, device, track);
+}
+
+function cast(world, device, itemId, value) {
+  const deed = { itemId, vote: value };
+  tap(world, device, deed, () => device.session.vote(itemId, value));
+}
+
+export function vote(world, device) {
+  const item = world.chance.pick(device.session.view().queue);
+  if (!item || isPending(item)) return;
+  cast(world, device, item.id, world.chance.pick([1, 1, 0, -1]));
+}
+
+export function booOneSong(world, host) {
+  const item = world.chance.pick(host.session.view().queue);
+  if (item) for (const each of world.inHand()) cast(world, each, item.id, -1);
+}
+
+export function toggleSharing(world, device) {
+  device.isSharing = !device.isSharing;
+  if (device === world.host) world.withdrawnAt.set('host', world.clock.now());
+  device.share();
+}
+
+export function changeLibrary(world, device) {
+  if (world.chance.odds(0.5)) device.songs.shift();
+  device.songs.push(compose(world, device.id));
+  device.isSharing = true;
+  device.share();
+}
+
+export function editFiles(world, device) {
+  for (const song of device.songs) rewrite(song, world.chance);
+}
+
+export function breakFile(world, device) {
+  const song = world.chance.pick(device.songs);
+  if (song) song.bytes = null;
+}
+
+export function leave(world, guest) {
+  world.count('leaves');
+  void guest.session.close();
+}
+
+/** Sometimes a double tap, which names the same song twice. */
+export function skip(world, { session }) {
+  const id = session.view().nowPlaying?.id;
+  if (!id) return;
+  world.count('skips');
+  world.skipped.add(id);
+  session.skip(id);
+  if (world.chance.odds(0.4))
+    world.later(world.chance.pick([0, 200]), () => session.skip(id));
+}
+
+export function pauseAWhile(world, { session }) {
+  session.pause();
+  world.later(world.chance.between(100, 8_000), session.play);
+}
+
+export function lockScreenPause(world, { speaker: { player } }) {
+  const press = (button) => {
+    button();
+    player.playFor(0);
+  };
+  press(player.pause);
+  world.later(world.chance.between(100, 8_000), () => press(player.resume));
+}
+
+export function lockScreenNext(_, { speaker: { player } }) {
+  if (!player.next) return;
+  player.resume();
+  player.finish();
+}
+
+export function removeSong(world, { session }) {
+  const item = world.chance.pick(session.view().queue);
+  if (!item) return;
+  world.removed.add(item.id);
+  session.remove(item.id);
+}
+
+export function removeGuest(world, { session }) {
+  const { id } = world.chance.pick(world.guests);
+  world.count('removals');
+  world.withdrawnAt.set(id, world.clock.now());
+  session.removeParticipant(id);
+}

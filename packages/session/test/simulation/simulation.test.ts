@@ -1,0 +1,77 @@
+// Whole parties on the real engine, each decided by its seed. Eight invariants are checked:
+// 1. Once the network settles, every device shows the host's queue.
+// 2. An action takes effect at most once, and is confirmed or visibly undone.
+// 3. One vote per person per item, and the score is their sum.
+// 4. One skip ends exactly one song.
+// 5. A played file is its owner's bytes.
+// 6. No silence while a ready song is queued, unless playback is paused.
+// 7. A song received before its owner's phone slept still plays.
+// 8. After the end, no file, socket or timer remains.
+// SEEDS=17 replays one party, and SEEDS=1-10000 runs a range and prints what happened in it.
+import { expect, test } from 'vitest';
+import { runParty } from './run-party.ts';
+
+const { SEEDS } = process.env;
+const range = /^(\d+)(?:-(\d+))?$/.exec(SEEDS ?? '1-250');
+const first = Number(range?.[1]);
+const partyCount = Number(range?.[2] ?? first) - first + 1;
+if (!(partyCount > 0)) throw new Error('SEEDS takes the form 17 or 1-10000.');
+
+/** A run in which little happens proves little. Each is about half of what 100 parties bring. */
+const LEAST_PER_100_PARTIES = {
+  songsPlayed: 500,
+  guestSongsPlayed: 300,
+  streamsPlayed: 80,
+  playedWhileOwnerSlept: 15,
+  votes: 1_500,
+  'voted off': 60,
+  skips: 250,
+  refusalsShown: 150,
+  actionsRepeated: 500,
+  transfersResumed: 20,
+  evictions: 5,
+  drops: 200,
+  sleeps: 100,
+  restarts: 100,
+  leaves: 50,
+  removals: 15,
+  suspensions: 25,
+  timerStops: 50,
+  clockJumps: 50,
+  playerErrors: 100,
+  lateEvents: 60,
+  agreements: 80,
+  'its owner is away': 20,
+  'its file couldn’t be read': 25,
+  'the host is out of storage': 10,
+  'the host can’t reach SoundCloud': 3,
+};
+
+test(`${partyCount} parties keep every invariant`, { timeout: 0 }, async () => {
+  const counts = {};
+  const failures = [];
+  for (let seed = first; seed < first + partyCount; seed++)
+    failures.push(await runParty(seed, counts));
+  if (SEEDS) console.info(counts);
+  expect(failures.filter(Boolean)).toEqual([]);
+
+  const hundreds = Math.floor(partyCount / 100);
+  for (const [what, least] of Object.entries(LEAST_PER_100_PARTIES))
+    expect(counts[what] ?? 0, what).toBeGreaterThanOrEqual(least * hundreds);
+});
+
+test('a seed replays the same party', async () => {
+  const [once, again] = [{}, {}];
+  await runParty(1, once);
+  await runParty(1, again);
+  expect(again).toEqual(once);
+});
+
+// A change to the engine or the events makes a seed another party, so each fault also has an example test.
+test.each([
+  ['a status from before Pause arrives after it', [4, 21, 25, 33, 34]],
+  ['a refusal is lost with two connections', [7, 26, 37, 55, 62]],
+  ['a song is added and withdrawn in one turn', [864, 893, 988, 1284]],
+])('the parties in which %s', async (_, seeds) => {
+  for (const seed of seeds) expect(await runParty(seed)).toBeNull();
+});

@@ -1,0 +1,111 @@
+// Invariants 2, 3, 4 and 7, checked at every change of a view against what people really did.
+
+const SKIPPED = /^Skipped “(.+)”: (.+)\.$/;
+const VOTED_OFF = /^“(.+)” was voted off\.$/;
+
+const itemsOf = ({ nowPlaying, queue }) =>
+  nowPlaying ? [nowPlaying, ...queue] : queue;
+
+/** Invariant 3, on any device. */
+export function checkVotes(world, device) {
+  const { queue, participants } = device.session.view();
+  const check = (holds, what) => world.check(3, holds, `${device.id}: ${what}`);
+  const areDistinct = (ids) => new Set(ids).size === ids.length;
+  check(areDistinct(participants.map(({ name }) => name)), 'a person twice');
+  check(areDistinct(queue.map(({ track }) => track.id)), 'a song twice');
+  queue.forEach(({ votes, score }, place) => {
+    let sum = 0;
+    for (const [voter, vote] of votes) {
+      if (!world.ids.has(voter) || Math.abs(vote) !== 1)
+        check(false, 'a vote that nobody could cast');
+      sum += vote;
+    }
+    if (score !== sum) check(false, `a score of ${score} for votes of ${sum}`);
+    if (score > queue[place - 1]?.score) check(false, 'songs out of order');
+  });
+}
+
+/** Every change to the host's queue needs a cause, and one cause pays for one change. */
+export function watchQueue(world) {
+  const { host, clock, check, count } = world;
+  const toasts = new Map();
+  let earlier = new Map();
+  const hasJustWithdrawn = (id) => world.withdrawnAt.get(id) === clock.now();
+
+  function spend(isCause) {
+    const index = world.deeds.findIndex(isCause);
+    return index >= 0 && world.deeds.splice(index, 1).length > 0;
+  }
+
+  function checkArrival({ addedBy, track }) {
+    const isAsked = spend(
+      ({ by, trackId }) => by === addedBy && trackId === track.id,
+    );
+    check(2, isAsked, `${track.title} was added more often than asked`);
+  }
+
+  function checkNewVotes({ id, track, votes }, before = new Map()) {
+    for (const voter of new Set([...votes.keys(), ...before.keys()])) {
+      const vote = votes.get(voter) ?? 0;
+      if (vote === (before.get(voter) ?? 0)) continue;
+      count('votes');
+      const isAsked =
+        (vote === 0 && hasJustWithdrawn(voter)) ||
+        spend((d) => d.by === voter && d.itemId === id && d.vote === vote) ||
+        (vote === 1 && spend((d) => d.by === voter && d.trackId === track.id));
+      check(2, isAsked, `${voter} never asked for ${vote} on ${track.title}`);
+    }
+  }
+
+  /** A guest's song that the host holds whole. Only a short disk may take that back. */
+  const isReceived = ({ track, state }) =>
+    state === 'queued' &&
+    !world.wasDiskShort &&
+    ![null, host.id].includes(track.ownerDeviceId);
+
+  function checkDeparture(item) {
+    const { id, track, state } = item;
+    const toast = toasts.get(track.title);
+    const hasEnded = world.skipped.has(id) || world.finished.has(id);
+    const wasTakenOut =
+      state !== 'playing' &&
+      (world.removed.has(id) || hasJustWithdrawn(track.ownerDeviceId));
+    if (hasEnded || wasTakenOut) return;
+    if (isReceived(item))
+      check(7, toast === 'voted off', `${track.title} was held, yet dropped`);
+    else check(4, toast, `${track.title} ended with no press and no toast`);
+  }
+
+  host.session.onNotice((text) => {
+    const [, title, why = 'voted off'] =
+      SKIPPED.exec(text) ?? VOTED_OFF.exec(text) ?? [];
+    if (!title) return;
+    toasts.set(title, why);
+    world.toastedAt.set(title, clock.now());
+    count(why);
+  });
+
+  let lastView = host.session.view();
+  host.session.subscribe(() => {
+    const view = host.session.view();
+    const { queue, nowPlaying } = lastView;
+    lastView = view;
+    if (view.queue === queue && view.nowPlaying === nowPlaying) return;
+    const latest = new Map(itemsOf(view).map((item) => [item.id, item]));
+    for (const item of earlier.values()) {
+      world.listedAt.set(item.track.id, clock.now());
+      if (!latest.has(item.id)) checkDeparture(item);
+    }
+    for (const item of latest.values()) {
+      const before = earlier.get(item.id);
+      if (item === before) continue;
+      if (!before) checkArrival(item);
+      checkNewVotes(item, before?.votes);
+      if (item.state !== 'preparing' || before?.state !== 'queued') continue;
+      count('evictions');
+      check(7, !isReceived(before), `${item.track.title} lost its file`);
+    }
+    earlier = latest;
+    toasts.clear();
+  });
+}

@@ -1,0 +1,53 @@
+// Invariants 4, 5 and 6, checked on what the player holds.
+
+/** Covers a late event, and then the opening of a file or a stream. */
+const LONGEST_GAP_MS = 3_000;
+
+/** Returns the check to make each time that some time has passed. */
+export function watchSound(world) {
+  const { host, clock, check, count } = world;
+  const { cache, speaker, session } = host;
+  const { player } = speaker;
+  let lastRight = { at: clock.now(), id: null };
+
+  player.onBegin = ({ title, uri }) => {
+    const song = world.songs.get(title);
+    const owner = world.guests.find(({ id }) => title.startsWith(`${id}-`));
+    count('songsPlayed');
+    if (!song) count('streamsPlayed');
+    if (!owner) {
+      check(5, uri.includes(title), `${title} was played from ${uri}`);
+      return;
+    }
+    const bytes = cache.read(uri) ?? new Uint8Array();
+    const isGenuine = song.contents.some(
+      (content) => Buffer.compare(content, bytes) === 0,
+    );
+    check(5, isGenuine, `${title} was played from other bytes`);
+    count('guestSongsPlayed');
+    if (owner.isAsleep) count('playedWhileOwnerSlept');
+  };
+
+  return function checkSound() {
+    const { nowPlaying, queue, playback } = session.view();
+    const id = nowPlaying?.id ?? null;
+    check(4, !world.skipped.has(id), 'a skipped song is still playing');
+
+    const { current, isPaused } = player;
+    if (current?.uri.startsWith('memory:') && !speaker.isBehind())
+      check(5, cache.has(current.uri), `${current.title} lost its file`);
+
+    const heardId = current && !isPaused ? current.id : null;
+    const isSongReady = queue.some(({ state }) => state === 'queued');
+    const isRight = playback.isPaused
+      ? heardId === null
+      : heardId === id && (id !== null || !isSongReady);
+    if (isRight || host.isAsleep || id !== lastRight.id)
+      lastRight = { at: clock.now(), id };
+    check(
+      6,
+      clock.now() - lastRight.at <= LONGEST_GAP_MS,
+      `the speaker plays ${heardId} while the screen shows ${id}`,
+    );
+  };
+}

@@ -1,0 +1,65 @@
+import { setImmediate } from 'node:timers/promises';
+import { createFakeClock } from '../../src/testing/index.ts';
+import { createChance } from './chance.ts';
+import { createGuest } from './guest.ts';
+import { createHost } from './host.ts';
+import { checkVotes, watchQueue } from './watch-queue.ts';
+
+/** One party's devices, and the record of what really happened that the checks rely on. */
+export function createWorld(seed, counts) {
+  const chance = createChance(seed);
+  const clock = createFakeClock(setImmediate);
+  const plans = clock.device();
+  const cancels = [];
+  const world = {
+    chance,
+    clock,
+    failure: null,
+    isSettling: false,
+    wasDiskShort: false,
+    launches: 0,
+    songs: new Map(),
+    libraries: [],
+    sockets: [],
+    /** Adds and votes that have not yet shown an effect. */
+    deeds: [],
+    adders: new Set(),
+    // Item ids, by what happened to them.
+    skipped: new Set(),
+    finished: new Set(),
+    removed: new Set(),
+    // When a person last took their songs away, a track was last listed, and a title last got a toast.
+    withdrawnAt: new Map(),
+    listedAt: new Map(),
+    toastedAt: new Map(),
+
+    count(what) {
+      counts[what] = (counts[what] ?? 0) + 1;
+    },
+    check(invariant, holds, what) {
+      if (!holds) world.failure ??= `invariant ${invariant}: ${what}`;
+    },
+    later: (ms, task) => cancels.push(plans.after(Math.round(ms), task)),
+    dropPlans() {
+      for (const cancel of cancels.splice(0)) cancel();
+    },
+    watch: (device) =>
+      device.session.subscribe(() => checkVotes(world, device)),
+    /** The phones that someone could be tapping now. */
+    inHand: () =>
+      [world.host, ...world.guests.filter((guest) => guest.isIn())].filter(
+        ({ isAsleep }) => !isAsleep,
+      ),
+  };
+
+  world.host = createHost(world);
+  const guestCount = chance.odds(0.04) ? 11 : chance.between(2, 4);
+  world.guests = Array.from({ length: guestCount }, (_, index) =>
+    createGuest(world, `guest${index}`),
+  );
+  world.ids = new Set([world.host, ...world.guests].map(({ id }) => id));
+  world.watch(world.host);
+  watchQueue(world);
+  for (const guest of world.guests) guest.launch();
+  return world;
+}
