@@ -14,15 +14,20 @@ import { parseMetadata } from './formats/parse.ts';
 import { type RawTags, type Tags, tidyTags } from './tags.ts';
 import { type Cause, causeOf, Unreadable } from './unreadable.ts';
 
-/** MPEG frames stand alone, so the song plays even when its tag is damaged. */
+/** MPEG frames stand alone, so damage behind the leading tag costs neither the song nor that tag. */
 async function readMpeg(source: ByteSource, format: Format): Promise<RawTags> {
   const seconds = await mpegSeconds(source, format.start);
-  const parsed = await attemptAsync(() =>
-    parseMetadata(source, format, 'text'),
+  const metadata = await parseMetadata(source, format, 'text').catch(
+    (error) => {
+      if (causeOf(error) === 'cannotOpen') throw error;
+      return parseMetadata(
+        sliceSource(source, 0, format.start),
+        format,
+        'text',
+      );
+    },
   );
-  if (parsed.ok) return { ...fieldsOf(parsed.value), seconds };
-  if (causeOf(parsed.error) === 'cannotOpen') throw parsed.error;
-  return { seconds };
+  return { ...fieldsOf(metadata), seconds };
 }
 
 function assertPlayable({ hasVideo, sampleRate, trackInfo }: IFormat): void {

@@ -141,6 +141,13 @@ describe('ID3v2', () => {
     expect([tags.trackNumber, tags.discNumber]).toEqual([undefined, undefined]);
   });
 
+  test('a damaged tag at the end costs nothing', async () => {
+    const fields = [2000, 40, 9, 0, 0, 0].map((value) => u32(value).reverse());
+    const ape = join(new Uint8Array(8).fill(0xff), 'APETAGEX', ...fields);
+    const bytes = join(fixture('short.mp3'), ape);
+    expect((await readTags(bytes, 'a.mp3')).title).toBe('Short Wave');
+  });
+
   test('a damaged tag costs the text, not the song', async () => {
     const tag = id3Around(3, 0, join('TIT2', u32(2 ** 30), new Uint8Array(40)));
     expect(await tagged(join(tag, new Uint8Array(70_000)))).toMatchObject({
@@ -238,6 +245,18 @@ describe('bad input', () => {
   ])('is refused as %s', async (cause, bytes) => {
     await expect(readTags(bytes, 'a.mp3')).rejects.toThrow(CAUSES[cause]);
   });
+
+  test.each(['flac', 'ogg', 'opus'])(
+    'a %s file that claims millions of comments is refused',
+    async (extension) => {
+      const bytes = Buffer.from(fixture(`tagged.${extension}`));
+      const encoder = bytes.indexOf('ffmpeg');
+      bytes.writeUInt32LE(4e6, encoder + bytes.readUInt32LE(encoder - 4));
+      const file = watched(join(bytes, new Uint8Array(1e6)));
+      expect((await readFileTags(file, 'a')).error).toBe('damaged');
+      expect(file.bytesRead).toBe(LIMITS.chunkBytes);
+    },
+  );
 
   test('a fragment that claims four billion samples is passed over', async () => {
     const run = box('trun', u32(0), u32(2 ** 32 - 1), u32(0));

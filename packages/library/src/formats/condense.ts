@@ -5,6 +5,7 @@ import {
   sliceSource,
 } from '../byte-source.ts';
 import { bigEndian, latin1, littleEndian, sizeBytes } from '../bytes.ts';
+import { checkFlacComments, checkOggComments } from './comments.ts';
 import type { Format } from './detect.ts';
 import { condenseId3 } from './id3.ts';
 import { condenseMp4 } from './mp4.ts';
@@ -55,8 +56,10 @@ export async function condense(
       return condenseChunks(audio, extension === 'wav', wanted);
     case 'ogg':
     case 'opus':
+      await checkOggComments(audio);
       return audio;
     default:
+      if (extension === 'flac') await checkFlacComments(audio);
       return joinSources([
         memorySource(await condenseId3(source, 0, wanted)),
         audio,

@@ -1,4 +1,3 @@
-import type { AudioExtension } from '@group-music/protocol';
 import { type IAudioMetadata, parseFromTokenizer } from 'music-metadata';
 import {
   AbstractRandomAccessTokenizer,
@@ -10,25 +9,14 @@ import { condense } from './condense.ts';
 import type { Format } from './detect.ts';
 import type { Wanted } from './wanted.ts';
 
-const MIME_TYPES: Record<AudioExtension, string> = {
-  mp3: 'audio/mpeg',
-  aac: 'audio/mpeg',
-  m4a: 'audio/mp4',
-  flac: 'audio/flac',
-  ogg: 'audio/ogg',
-  opus: 'audio/ogg',
-  wav: 'audio/wav',
-  aiff: 'audio/aiff',
-};
-
 class SourceTokenizer extends AbstractRandomAccessTokenizer {
-  readonly fileInfo: { size: number; mimeType: string };
+  readonly fileInfo: { size: number; path: string };
   private readonly source: ByteSource;
 
-  constructor(source: ByteSource, mimeType: string) {
+  constructor(source: ByteSource, path: string) {
     super({ maxBufferSize: MAX_TAG_BYTES });
     this.source = source;
-    this.fileInfo = { size: source.size, mimeType };
+    this.fileInfo = { size: source.size, path };
   }
 
   protected async readAt(
@@ -48,9 +36,10 @@ export async function parseMetadata(
   format: Format,
   wanted: Wanted,
 ): Promise<IAudioMetadata> {
+  // A name picks the parser. A MIME type cannot: Babel's module interop breaks music-metadata's look-up of it.
   const tokenizer = new SourceTokenizer(
     await condense(source, format, wanted),
-    MIME_TYPES[format.extension],
+    `song.${format.extension}`,
   );
   return parseFromTokenizer(tokenizer, { skipCovers: wanted === 'text' });
 }
