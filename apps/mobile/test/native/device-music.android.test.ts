@@ -1,0 +1,100 @@
+import { CAUSES } from '@group-music/library';
+import { fixture, titles } from '../contracts/device-music';
+import { disk } from '../doubles/expo-file-system';
+import { mediaStore } from '../doubles/expo-media-library';
+import { storage } from '../doubles/song-storage';
+import { launch, scanEnd, scanned } from './launch-music';
+
+const tagged = fixture('short.mp3');
+const untagged = fixture('vbr.mp3');
+
+test('shares only what is plainly music, and never opens a private sound', async () => {
+  mediaStore.put('WhatsApp/Media/WhatsApp Voice Notes/PTT-0001.opus', tagged);
+  mediaStore.put('Ringtones/chime.ogg', tagged);
+  mediaStore.put('Recordings/Call/call-01.m4a', tagged);
+  expect(titles(await scanned())).toEqual([]);
+  expect(disk.bytesRead).toBe(0);
+
+  mediaStore.put('Music/Ada/100% #1?.mp3', untagged);
+  mediaStore.put('Music/Ada/broken.mp3', [1, 2, 3]);
+  mediaStore.put('Download/memo.mp3', untagged);
+  const uri = mediaStore.put('Download/song.mp3', tagged);
+  const music = await scanned();
+  const { library, unreadable } = music.state();
+  expect(titles(music)).toEqual(['100% #1?', 'Short Wave']);
+  expect(unreadable).toEqual([
+    { name: 'broken.mp3', cause: CAUSES.unsupported },
+  ]);
+  expect(JSON.stringify(library.entries)).not.toMatch(/Ada|Download|storage/);
+  expect(await library.open(library.entries[1].assetId)).toMatchObject({
+    uri,
+    extension: 'mp3',
+    size: tagged.length,
+  });
+});
+
+test('a second launch reads only what changed, and forgets what is gone', async () => {
+  mediaStore.put('Music/a.mp3', tagged);
+  mediaStore.put('Music/b.mp3', untagged);
+  mediaStore.put('Music/broken.mp3', [1, 2, 3]);
+  const first = (await scanned()).state();
+  disk.bytesRead = 0;
+  const second = (await scanned()).state();
+  expect(second.library.entries).toEqual(first.library.entries);
+  expect([second.unreadable, disk.bytesRead]).toEqual([first.unreadable, 0]);
+
+  mediaStore.remove('Music/a.mp3');
+  mediaStore.put('Music/b.mp3', fixture('short.m4a'), 1_800_000_000_000);
+  expect(titles(await scanned())).toEqual(['Quick Step']);
+  expect(disk.bytesRead).toBe(fixture('short.m4a').length);
+  expect([...storage.rows.values()].join()).not.toContain('Short Wave');
+});
+
+test('a file that would not open is tried again at the next launch', async () => {
+  disk.remove(mediaStore.put('Music/a.mp3', tagged));
+  expect((await scanned()).state().unreadable).toEqual([
+    { name: 'a.mp3', cause: CAUSES.cannotOpen },
+  ]);
+  mediaStore.put('Music/a.mp3', tagged);
+  expect(titles(await scanned())).toEqual(['Short Wave']);
+});
+
+test('reads the tag cache of the first release, and does without a damaged one', async () => {
+  mediaStore.put('Music/a.mp3', tagged);
+  storage.rows.set(
+    'song-tags.2',
+    '{"version":1,"value":{"bTrS_7oghFL":{"ok":true,"value":{"title":"From the cache","artist":"Ada","album":"","durationMs":3030,"trackNumber":1},"modifiedAt":1700000000000}}}',
+  );
+  expect(titles(await scanned())).toEqual(['From the cache']);
+  storage.rows.set('song-tags.2', '{');
+  expect(titles(await scanned())).toEqual(['Short Wave']);
+  expect(storage.rows.get('song-tags.2')).toBe('{');
+});
+
+test('a long scan shares early and seldom, and its cache fits in rows that Android can read', async () => {
+  const frames = untagged.slice(0, 1200);
+  for (let n = 0; n < 3000; n++) {
+    mediaStore.put(`Music/${'曲'.repeat(240)}${n}.mp3`, frames);
+  }
+  let now = 0;
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => now++);
+  const music = launch();
+  const libraries = new Set();
+  music.subscribe(() => libraries.add(music.state().library));
+  await music.requestAccess();
+  await scanEnd(music);
+  clock.mockRestore();
+
+  const sent = [...libraries]
+    .map(({ entries }) => entries.length)
+    .filter(Boolean);
+  expect(sent.length).toBeGreaterThan(1);
+  expect(sent.at(-1)).toBe(3000);
+  expect(sent.reduce((sum, count) => sum + count)).toBeLessThan(3 * 3000);
+  expect(Buffer.byteLength([...storage.rows.values()].join())).toBeGreaterThan(
+    2 * 1024 ** 2,
+  );
+  disk.bytesRead = 0;
+  expect(titles(await scanned())).toHaveLength(3000);
+  expect(disk.bytesRead).toBe(0);
+});

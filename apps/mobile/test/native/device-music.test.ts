@@ -1,0 +1,78 @@
+import { CAUSES } from '@group-music/library';
+import {
+  deviceMusicContract,
+  fixture,
+  song,
+  titles,
+} from '../contracts/device-music';
+import { picker } from '../doubles/expo-document-picker';
+import { disk } from '../doubles/expo-file-system';
+import { mediaStore } from '../doubles/expo-media-library';
+import { musicApp } from '../doubles/music-library-module';
+import { storage } from '../doubles/song-storage';
+import { launch, scanEnd } from './launch-music';
+
+const isIos = process.env.EXPO_OS === 'ios';
+const system = isIos ? musicApp : mediaStore;
+const choose = (files) => Object.assign(picker, { next: files });
+
+function putOwnSong() {
+  if (isIos) musicApp.put({ title: 'Quick Step' }, fixture('short.m4a'));
+  else mediaStore.put('Music/a.m4a', fixture('short.m4a'));
+}
+
+afterEach(() => {
+  expect(disk.openHandles).toBe(0);
+  expect(disk.largestRead).toBeLessThanOrEqual(64 * 1024);
+});
+
+deviceMusicContract(
+  { test, expect },
+  { launch, choose, storage, copies: () => disk.list('file:') },
+);
+
+test('loading asks nothing, and asking does not wait for the scan', async () => {
+  putOwnSong();
+  const music = launch();
+  await music.load();
+  expect([music.state().access, system.dialogs]).toEqual(['unasked', 0]);
+  await music.requestAccess();
+  expect(music.state().access).toBe('granted');
+  expect(music.state().scan).not.toBeNull();
+  expect(titles(await scanEnd(music))).toEqual(['Quick Step']);
+});
+
+test('a scan that finds nothing new keeps the same library', async () => {
+  putOwnSong();
+  const music = launch();
+  await music.requestAccess();
+  const { library } = (await scanEnd(music)).state();
+  await music.requestAccess();
+  expect((await scanEnd(music)).state().library).toBe(library);
+});
+
+test('with access denied, imports still work', async () => {
+  putOwnSong();
+  system.answer = 'denied';
+  const music = launch();
+  await music.requestAccess();
+  choose([song('short.mp3')]);
+  await music.importSongs('files');
+  expect(music.state().access).toBe('denied');
+  expect(titles(music)).toEqual(['Short Wave']);
+});
+
+test('a song that cannot be kept is named, and leaves nothing behind', async () => {
+  const music = launch();
+  const { File } = require('expo-file-system');
+  const move = jest.spyOn(File.prototype, 'moveSync').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+  choose([song('short.mp3')]);
+  await music.importSongs('files');
+  move.mockRestore();
+  expect(music.state().unreadable).toEqual([
+    { name: 'short.mp3', cause: CAUSES.noRoom },
+  ]);
+  expect([titles(music), disk.list()]).toEqual([[], []]);
+});
