@@ -8,6 +8,23 @@ const DOUBLES = [
   'expo-network',
 ];
 
+/** Dependencies that ship only as ES modules, beyond those that the preset compiles. */
+const ES_MODULES = [
+  '@borewit',
+  '@noble',
+  '@shopify',
+  '@tokenizer',
+  'fast-check',
+  'file-type',
+  'media-typer',
+  'music-metadata',
+  'nanoid',
+  'strtok3',
+  'token-types',
+  'uint8array-extras',
+  'win-guid',
+];
+
 function project(preset) {
   const { watchPlugins, passWithNoTests, maxWorkers, ...config } = preset;
   const otherPlatform =
@@ -29,10 +46,9 @@ function project(preset) {
       '^ws$': require.resolve('ws'),
       ...config.moduleNameMapper,
     },
-    // Many dependencies ship only ES modules, so all are compiled but the compiler's own.
-    transformIgnorePatterns: [
-      '/node_modules/(?:@babel|@react-native/babel-preset|react-native-reanimated/plugin|ws)/',
-    ],
+    transformIgnorePatterns: config.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('.pnpm|', `.pnpm|${ES_MODULES.join('|')}|`),
+    ),
     transform: {
       ...config.transform,
       '\\.mjs$': config.transform['\\.[jt]sx?$'],

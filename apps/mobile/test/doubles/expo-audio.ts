@@ -121,6 +121,11 @@ class NativePlaylist {
     if (this.index + 1 < this.sources.length) this.moveTo(this.index + 1);
     else this.end();
   }
+  /** The end of a song on iOS, after AVQueuePlayer has dropped a successor that would not load. */
+  runDry() {
+    this.state = 'ended';
+    this.emit();
+  }
   press(button) {
     if (button === 'play' || button === 'pause')
       this.setPlaying(button === 'play');

@@ -8,7 +8,8 @@ export function stoppableTimers() {
         () => (held ? held.set(handle, () => task(...args)) : task(...args)),
         ms,
       );
-      return handle;
+      // A toast that is still showing must not keep Jest waiting.
+      return handle.unref();
     };
   }
   for (const name of ['clearTimeout', 'clearInterval']) {

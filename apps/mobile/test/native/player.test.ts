@@ -174,6 +174,15 @@ test("a car's Previous never returns to a deleted song", async () => {
   expect(outcomes()).toEqual([ended('a', 'b'), ended('b', 'c')]);
 });
 
+test('a song that ends without a word has ended, not failed', async () => {
+  const { outcomes } = await playing(song('a'), song('b'));
+  speaker.playFor(9.5);
+  await settle();
+  speaker.playlist.runDry();
+  await settle();
+  expect(outcomes()).toEqual([ended('a', 'b')]);
+});
+
 describe('the stall watch', () => {
   const stream = itemFor('s', 'https://stream.invalid/playlist.m3u8');
 

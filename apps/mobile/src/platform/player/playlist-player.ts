@@ -8,23 +8,11 @@ import type { Player, PlayerEvent, PlayerItem } from '@group-music/session';
 import type { AudioPlaylistStatus } from 'expo-audio';
 import { createDeck, type DeckListener } from './deck';
 import { lockScreenText } from './lock-screen';
-import { createStallWatch, type StallWatch } from './stall-watch';
-
-/** `unknown` while a song loads or buffers, when a pause cannot be told from a wait. */
-export type Motion = 'playing' | 'paused' | 'unknown';
+import { createSong, type Motion, type Song } from './song';
 
 export interface PlayerTraits {
   supports(extension: AudioExtension): boolean;
   motionOf(status: AudioPlaylistStatus): Motion;
-}
-
-interface Song {
-  item: PlayerItem;
-  positionMs: number;
-  /** A song cannot seek until its length is known. */
-  mustSeek: boolean;
-  isPaused: boolean;
-  readonly watch: StallWatch;
 }
 
 /** Played songs hold native memory, and shedding them costs a reload, so it is done seldom. */
@@ -68,14 +56,7 @@ export function createPlaylistPlayer(traits: PlayerTraits): Player {
   }
 
   function begin(item: PlayerItem, positionMs: number, isLoaded: boolean) {
-    const watch = createStallWatch(systemClock, item.uri);
-    song = {
-      item,
-      positionMs,
-      mustSeek: positionMs > 0,
-      isPaused: false,
-      watch,
-    };
+    song = createSong(item, positionMs);
     next = null;
     keepPolling();
     if (!isLoaded) deck.load(item.uri);
@@ -110,8 +91,7 @@ export function createPlaylistPlayer(traits: PlayerTraits): Player {
 
   function setPaused(isPaused: boolean) {
     if (!song || song.isPaused === isPaused) return;
-    song.isPaused = isPaused;
-    song.watch.reset();
+    song.setPaused(isPaused);
     keepPolling();
   }
 
@@ -148,16 +128,11 @@ export function createPlaylistPlayer(traits: PlayerTraits): Player {
     if (motion !== 'unknown' && motion === traits.motionOf(reported)) {
       setPaused(motion === 'paused');
     }
-    if (!song.mustSeek) {
-      song.positionMs = Math.round((live.currentTime || 0) * 1000);
-    } else if (live.duration > 0) {
-      song.mustSeek = false;
-      deck.seek(song.positionMs);
-    }
-    const { item, positionMs, isPaused, watch } = song;
-    // A pause that is live but not yet reported is no stall either.
-    if (isPaused || motion === 'paused') watch.reset();
-    else if (watch.hasStalled(positionMs)) return giveUp();
+    const finding = song.follow(live, motion);
+    if (finding === 'over') return finish(false);
+    if (finding === 'stalled') return giveUp();
+    if (finding === 'readyToSeek') deck.seek(song.positionMs);
+    const { item, positionMs, isPaused } = song;
     emit({ type: 'status', id: item.id, positionMs, isPaused });
   }
 

@@ -1,0 +1,50 @@
+import { systemClock } from '@group-music/protocol';
+import type { PlayerItem } from '@group-music/session';
+import type { AudioPlaylistStatus } from 'expo-audio';
+import { createStallWatch } from './stall-watch';
+
+/** `unknown` while a song loads or buffers, when a pause cannot be told from a wait. */
+export type Motion = 'playing' | 'paused' | 'unknown';
+
+type Finding = 'fine' | 'readyToSeek' | 'over' | 'stalled';
+
+const NEAR_END_SECONDS = 2;
+
+export type Song = ReturnType<typeof createSong>;
+
+/** The progress of the song that is playing, or should be. */
+export function createSong(item: PlayerItem, startMs: number) {
+  const watch = createStallWatch(systemClock, item.uri);
+  let mustSeek = startMs > 0;
+  let wasNearEnd = false;
+
+  const song = {
+    item,
+    positionMs: startMs,
+    isPaused: false,
+    setPaused(isPaused: boolean) {
+      song.isPaused = isPaused;
+      watch.reset();
+    },
+    follow(
+      { currentTime, duration }: AudioPlaylistStatus,
+      motion: Motion,
+    ): Finding {
+      // iOS drops a successor that will not load, and then ends the song without a word.
+      if (wasNearEnd && duration === 0) return 'over';
+      wasNearEnd = duration > 0 && duration - currentTime < NEAR_END_SECONDS;
+
+      if (mustSeek && (duration > 0 || currentTime > 0)) {
+        mustSeek = false;
+        return 'readyToSeek';
+      }
+      if (currentTime > 0) song.positionMs = Math.round(currentTime * 1000);
+
+      // A pause that is live but not yet reported is no stall either.
+      if (song.isPaused || motion === 'paused') watch.reset();
+      else if (watch.hasStalled(song.positionMs)) return 'stalled';
+      return 'fine';
+    },
+  };
+  return song;
+}
