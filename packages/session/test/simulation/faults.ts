@@ -50,11 +50,11 @@ export function leaveWifi(world, guest) {
   });
 }
 
-export function pocket(world, guest) {
+export function pocket(world, guest, forMs = secondsOrMinutes(world)) {
   world.count('sleeps');
   guest.sleep();
   if (world.chance.odds(0.6)) guest.cut();
-  world.later(secondsOrMinutes(world), guest.wake);
+  world.later(forMs, guest.wake);
 }
 
 export function restart(world, guest) {

@@ -61,7 +61,7 @@ export function editFiles(world, device) {
 
 export function breakFile(world, device) {
   const song = world.chance.pick(device.songs);
-  if (song) song.bytes = null;
+  if (song) Object.assign(song, { bytes: null, wasBroken: true });
 }
 
 export function leave(world, guest) {

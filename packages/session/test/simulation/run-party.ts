@@ -114,9 +114,19 @@ async function live(world) {
     if (nowPlaying || queue.length > 0) yield [6, 'a song never got its turn'];
   }
 
+  /** Nobody taps for a minute or two, which is long enough for every timeout. */
+  async function lull() {
+    const ms = chance.between(62_000, 100_000);
+    for (const device of world.inHand()) {
+      if (device !== host && chance.odds(0.6)) faults.pocket(world, device, ms);
+    }
+    await pass(ms - chance.between(0, 5_000));
+  }
+
   for (let step = 1; step <= STEPS && !world.failure; step++) {
     happen(world);
     await pass(chance.pick(PAUSES_MS));
+    if (chance.odds(1 / STEPS)) await lull();
     if (step === STEPS / 2) await settleDown();
   }
   // The other parties end in the middle of whatever is going on.

@@ -88,7 +88,11 @@ export function watchQueue(world) {
   let lastView = host.session.view();
   host.session.subscribe(() => {
     const view = host.session.view();
-    const { queue, nowPlaying } = lastView;
+    const { queue, nowPlaying, participants } = lastView;
+    for (const { deviceId } of participants) {
+      const isStillIn = view.participants.some((p) => p.deviceId === deviceId);
+      if (!isStillIn && !hasJustWithdrawn(deviceId)) count('timeouts');
+    }
     lastView = view;
     if (view.queue === queue && view.nowPlaying === nowPlaying) return;
     const latest = new Map(itemsOf(view).map((item) => [item.id, item]));

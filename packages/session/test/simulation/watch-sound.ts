@@ -2,6 +2,8 @@
 
 /** Covers a late event, and then the opening of a file or a stream. */
 const LONGEST_GAP_MS = 3_000;
+/** How long the host may go on believing that SoundCloud is down. */
+const OUTAGE_MEMORY_MS = 16_000;
 
 /** Returns the check to make each time that some time has passed. */
 export function watchSound(world) {
@@ -9,6 +11,16 @@ export function watchSound(world) {
   const { cache, speaker, session } = host;
   const { player } = speaker;
   let lastRight = { at: clock.now(), id: null };
+  let lastOutageAt = 0;
+
+  /** A song that cannot play is still listed as queued until its turn. */
+  function isReady({ track, state }) {
+    if (track.source === 'soundcloud')
+      return clock.now() - lastOutageAt > OUTAGE_MEMORY_MS;
+    if (track.ownerDeviceId !== host.id) return state === 'queued';
+    const song = host.songs.find(({ title }) => title === track.title);
+    return song && !song.wasBroken && player.supports(song.extension);
+  }
 
   player.onBegin = ({ title, uri }) => {
     const song = world.songs.get(title);
@@ -30,6 +42,7 @@ export function watchSound(world) {
 
   return function checkSound() {
     const { nowPlaying, queue, playback } = session.view();
+    if (host.soundCloud.failure) lastOutageAt = clock.now();
     const id = nowPlaying?.id ?? null;
     check(4, !world.skipped.has(id), 'a skipped song is still playing');
 
@@ -38,7 +51,7 @@ export function watchSound(world) {
       check(5, cache.has(current.uri), `${current.title} lost its file`);
 
     const heardId = current && !isPaused ? current.id : null;
-    const isSongReady = queue.some(({ state }) => state === 'queued');
+    const isSongReady = queue.some(isReady);
     const isRight = playback.isPaused
       ? heardId === null
       : heardId === id && (id !== null || !isSongReady);
