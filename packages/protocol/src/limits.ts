@@ -21,8 +21,8 @@ export const LIMITS = {
   chunkBytes: 64 * KB,
   /** Chunks sent and not yet acknowledged. Few, so that a vote never waits behind a song. */
   chunkWindow: 3,
-  /** A page of the longest tags still fits one message. */
-  pageTracks: 250,
+  /** Few, so that a vote never waits long behind a page. */
+  pageTracks: 100,
   /** Participants, and those who have gone but whose votes or songs remain. */
   knownPeople: 100,
   /** A cover as JPEG, before base64. */

@@ -1,35 +1,32 @@
-import {
-  array,
-  boolean,
-  type InferType,
-  mixed,
-  number,
-  object,
-  string,
-} from 'yup';
+import { array, type InferType, mixed, object, string } from 'yup';
 import { AUDIO_EXTENSIONS } from '../audio-file.ts';
 import { LIMITS } from '../limits.ts';
 import type { Vote } from '../model.ts';
 import { displayNameSchema, idSchema } from '../profile.ts';
 import { SOUNDCLOUD_FAILURES, soundCloudTrackSchema } from '../soundcloud.ts';
 import { hasUnsafeCharacters } from '../text.ts';
+import { flatObject } from './flat-object.ts';
 
 const isCount = (value: unknown): value is number =>
   Number.isSafeInteger(value) && Number(value) >= 0;
+const isText = (value: unknown) => typeof value === 'string';
+const isSentence = (value: unknown): value is string =>
+  isText(value) &&
+  value.length > 0 &&
+  value.length <= 1000 &&
+  !hasUnsafeCharacters(value);
+const isIdOrEmpty = (value: unknown): value is string =>
+  isText(value) && value.length <= LIMITS.idLength && !/[^\w-]/.test(value);
 
-const count = number().required().integer().min(0).max(Number.MAX_SAFE_INTEGER);
-const sentence = string()
-  .required()
-  .max(1000)
-  .test((text) => !hasUnsafeCharacters(text ?? ''));
+const count = mixed(isCount).required();
+const sentence = mixed(isSentence).required();
 const trackId = string()
   .required()
   .max(2 * LIMITS.idLength + 1);
-/** Checked cell by cell when it is read. */
-const table = string().defined();
+const pageFields = { ownerId: isIdOrEmpty, revision: isCount, page: isCount };
 const nothing = object({});
 
-export const FILE_FAILURES = ['notShared', 'unreadable'] as const;
+const FILE_FAILURES = ['notShared', 'unreadable'] as const;
 
 /** The payload of each message type. `docs/protocol.md` says who sends which. */
 export const payloadSchemas = {
@@ -59,19 +56,18 @@ export const payloadSchemas = {
     vote: mixed<Vote>().oneOf([1, 0, -1]).defined(),
   }),
   remove: object({ itemId: idSchema }),
-  state: object({
-    startedAt: count,
-    people: table,
-    items: table,
+  state: flatObject({
+    startedAt: isCount,
+    people: isText,
+    items: isText,
     /** What changes often about the items: see `STATE_MARKS`. */
-    marks: string().defined(),
+    marks: isText,
     /** For each person, the `seq` up to which their actions are in this state. */
-    acks: mixed(
-      (acks): acks is number[] => Array.isArray(acks) && acks.every(isCount),
-    ).required(),
-    positionMs: count,
-    isPaused: boolean().required(),
-    problem: sentence.nullable(),
+    acks: (acks): acks is number[] =>
+      Array.isArray(acks) && acks.every(isCount),
+    positionMs: isCount,
+    isPaused: (isPaused) => typeof isPaused === 'boolean',
+    problem: (problem) => problem === null || isSentence(problem),
   }),
   artwork: object({
     itemId: idSchema,
@@ -86,13 +82,8 @@ export const payloadSchemas = {
       .defined()
       .nullable(),
   }),
-  libraryRequest: object({ ownerId: idSchema, revision: count, page: count }),
-  library: object({
-    ownerId: idSchema,
-    revision: count,
-    page: count,
-    tracks: table,
-  }),
+  libraryRequest: flatObject(pageFields),
+  library: flatObject({ ...pageFields, tracks: isText }),
 
   fileRequest: object({ transferId: count, trackId }),
   fileInfo: object({
@@ -102,13 +93,11 @@ export const payloadSchemas = {
     version: string().defined().max(LIMITS.idLength),
   }),
   /** The first one says where to start; each later one moves the window. */
-  fileAck: object({ transferId: count, offset: count }),
-  fileChunk: object({
-    transferId: count,
-    offset: count,
-    bytes: mixed((bytes): bytes is Uint8Array =>
-      ArrayBuffer.isView(bytes),
-    ).required(),
+  fileAck: flatObject({ transferId: isCount, offset: isCount }),
+  fileChunk: flatObject({
+    transferId: isCount,
+    offset: isCount,
+    bytes: (bytes): bytes is Uint8Array => ArrayBuffer.isView(bytes),
   }),
   fileCancel: object({ transferId: count }),
   fileError: object({
@@ -149,21 +138,12 @@ export interface Envelope {
 export type Message<Type extends MessageType = MessageType> = Envelope &
   Body<Type>;
 
-const optionalId = string()
-  .defined()
-  .max(LIMITS.idLength)
-  .matches(/^[\w-]*$/);
-
-export const envelopeSchema = object({
-  type: mixed(
-    (type): type is MessageType =>
-      typeof type === 'string' && Object.hasOwn(payloadSchemas, type),
-  ).required(),
-  sessionId: optionalId,
-  senderId: optionalId,
-  seq: count,
-  payload: mixed(
-    (payload): payload is Record<string, unknown> =>
-      typeof payload === 'object',
-  ).required(),
-}).required();
+export const envelopeSchema = flatObject({
+  type: (type): type is MessageType =>
+    isText(type) && Object.hasOwn(payloadSchemas, type),
+  sessionId: isIdOrEmpty,
+  senderId: isIdOrEmpty,
+  seq: isCount,
+  payload: (payload): payload is Record<string, unknown> =>
+    typeof payload === 'object' && payload !== null,
+});

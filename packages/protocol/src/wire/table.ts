@@ -60,9 +60,8 @@ export function defineTable<Row extends object>(
           cells.length === rows.length &&
           schema.isValidSync(cells, { strict: true });
         if (!fits) return fail(name);
-        rows.forEach((row, at) => {
-          row[name] = column.read(cells[at] ?? '');
-        });
+        let at = 0;
+        for (const row of rows) row[name] = column.read(cells[at++] ?? '');
       }
       return ok(rows);
     },

@@ -11,7 +11,12 @@ import {
 } from '@group-music/protocol';
 import type { Library } from './own-library.ts';
 
-const PAGES_IN_FLIGHT = 2;
+/**
+ * One library that arrives mid-party goes to everyone at once, so each guest takes it a page at a time
+ * and leaves the air to votes. A newcomer with a long backlog asks for more, to finish about as soon.
+ */
+const ROUND_TRIPS_WANTED = 64;
+const MOST_PAGES_IN_FLIGHT = 8;
 
 export interface Announcement {
   readonly ownerId: string;
@@ -38,6 +43,7 @@ export type LibraryPuller = ReturnType<typeof createLibraryPuller>;
  */
 export function createLibraryPuller({ request, onWhole }: PullerOptions) {
   let pulls: Pull[] = [];
+  let pagesInFlight = 1;
 
   function advance(): void {
     const [pull] = pulls;
@@ -54,7 +60,7 @@ export function createLibraryPuller({ request, onWhole }: PullerOptions) {
       advance();
       return;
     }
-    while (pull.requested < Math.min(total, pages.length + PAGES_IN_FLIGHT)) {
+    while (pull.requested < Math.min(total, pages.length + pagesInFlight)) {
       request({ ownerId, revision, page: pull.requested++ });
     }
   }
@@ -79,6 +85,14 @@ export function createLibraryPuller({ request, onWhole }: PullerOptions) {
           }),
         );
       pulls = [...kept, ...added];
+      const backlog = pulls.reduce(
+        (sum, { trackCount }) => sum + pageCount(trackCount),
+        0,
+      );
+      pagesInFlight = Math.min(
+        Math.ceil(backlog / ROUND_TRIPS_WANTED),
+        MOST_PAGES_IN_FLIGHT,
+      );
       advance();
     },
 

@@ -26,12 +26,6 @@ export interface Room {
 
 type ItemFacts = Omit<QueueItem, 'votes' | 'score' | 'state'>;
 
-/** An item with the text that it was read from. */
-interface ReadItem {
-  readonly item: QueueItem;
-  readonly marks: string;
-}
-
 const STATES = new Map<string | undefined, QueueItem['state']>([
   [STATE_MARKS.queued, 'queued'],
   [STATE_MARKS.preparing, 'preparing'],
@@ -97,6 +91,17 @@ function looksTheSame(a: QueueItem, b: QueueItem): boolean {
   );
 }
 
+/** Items depend on who is in each row, and not on their presence or libraries. */
+function isSameCast(a: readonly PersonRow[], b: readonly PersonRow[]): boolean {
+  return (
+    a.length === b.length &&
+    a.every(
+      ({ deviceId, name }, row) =>
+        deviceId === b[row]?.deviceId && name === b[row].name,
+    )
+  );
+}
+
 function readPeople(
   text: string,
 ): Result<Pick<Room, 'people' | 'participants'>, string> {
@@ -119,66 +124,88 @@ function readPeople(
     : fail('people');
 }
 
+/** The rows, each `width` long, in which two texts of one length differ. Halving leaves the work to native comparisons. */
+function changedRows(
+  a: string,
+  b: string,
+  width: number,
+  firstRow = 0,
+): number[] {
+  if (a === b) return [];
+  const half = Math.floor(a.length / width / 2);
+  if (half === 0) return [firstRow];
+  const cut = half * width;
+  return [
+    ...changedRows(a.slice(0, cut), b.slice(0, cut), width, firstRow),
+    ...changedRows(a.slice(cut), b.slice(cut), width, firstRow + half),
+  ];
+}
+
 /**
  * Reads each `state` against the one before. A vote changes one item's marks, so only that item
- * is read again, and every other row stays the same object.
+ * is read again, and every other row stays the same object. After a failure, read no more.
  */
 export function createStateReader() {
-  let last = { people: '', items: '' };
+  let last: Payload<'state'> | null = null;
   let roster: Pick<Room, 'people' | 'participants'> = {
     people: [],
     participants: [],
   };
-  let facts: ItemFacts[] = [];
-  let read: ReadItem[] = [];
+  let facts: (ItemFacts | undefined)[] = [];
+  let items: QueueItem[] = [];
 
-  function readTables(state: Payload<'state'>): Result<void, string> {
+  /** Succeeds with whether the items had to be read again. */
+  function readTables(state: Payload<'state'>): Result<boolean, string> {
+    const before = roster.people;
     const people =
-      state.people === last.people ? ok(roster) : readPeople(state.people);
+      state.people === last?.people ? ok(roster) : readPeople(state.people);
     if (!people.ok) return people;
+    roster = people.value;
+    if (state.items === last?.items && isSameCast(before, roster.people))
+      return ok(false);
+
     const rows = itemsTable.read(state.items);
     if (!rows.ok) return rows;
-    roster = people.value;
-    facts = rows.value.flatMap(
-      (row) => readFacts(row, roster.people, state.startedAt) ?? [],
+    facts = rows.value.map((row) =>
+      readFacts(row, roster.people, state.startedAt),
     );
-    if (facts.length !== rows.value.length) return fail('an item’s people');
-    last = state;
-    return ok(undefined);
+    return ok(true);
   }
 
   return function readState(state: Payload<'state'>): Result<Room, string> {
-    const tablesChanged =
-      state.people !== last.people || state.items !== last.items;
-    const tables = tablesChanged ? readTables(state) : ok(undefined);
-    if (!tables.ok) return tables;
-
+    const { marks } = state;
+    const reread = readTables(state);
+    if (!reread.ok) return reread;
+    const lastMarks = last && !reread.value ? last.marks : null;
     const width = 1 + roster.people.length;
-    if (state.marks.length !== facts.length * width) return fail('marks');
-    const earlier = tablesChanged
-      ? new Map(read.map(({ item }) => [item.id, item]))
-      : null;
-    if (tablesChanged) read = [];
+    if (marks.length !== facts.length * width) return fail('marks');
+    last = state;
 
-    let nowPlaying: QueueItem | null = null;
-    const queued: QueueItem[] = [];
-    for (let index = 0; index < facts.length; index++) {
-      let known = read[index];
-      if (!known || !state.marks.startsWith(known.marks, index * width)) {
-        const marks = state.marks.slice(index * width, (index + 1) * width);
-        const itemFacts = facts[index];
-        const item = itemFacts && readMarks(itemFacts, marks, roster.people);
-        if (!item) return fail('marks');
-        const before = earlier?.get(item.id);
-        known = {
-          item: before && looksTheSame(before, item) ? before : item,
-          marks,
-        };
-        read[index] = known;
-      }
-      if (known.item.state === 'playing') nowPlaying = known.item;
-      else queued.push(known.item);
+    const earlier = new Map<string, QueueItem>();
+    if (lastMarks === null) {
+      for (const item of items) earlier.set(item.id, item);
+      items = [];
     }
+    for (const row of lastMarks === null
+      ? facts.keys()
+      : changedRows(lastMarks, marks, width)) {
+      const known = facts[row];
+      const item =
+        known &&
+        readMarks(
+          known,
+          marks.slice(row * width, (row + 1) * width),
+          roster.people,
+        );
+      if (!item) return fail('items');
+      const before = earlier.get(item.id);
+      items[row] = before && looksTheSame(before, item) ? before : item;
+    }
+
+    const queued = [...items];
+    const playingAt = marks.indexOf(STATE_MARKS.playing);
+    const [nowPlaying = null] =
+      playingAt < 0 ? [] : queued.splice(playingAt / width, 1);
     return ok({ ...roster, nowPlaying, queued });
   };
 }

@@ -1,0 +1,253 @@
+import * as fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  cleanText,
+  decodeMessage,
+  encodeMessage,
+  hasUnsafeCharacters,
+  itemsTable,
+  LIMITS,
+  libraryPageTable,
+  payloadSchemas,
+  PROTOCOL_VERSION as version,
+} from '../src/index.ts';
+
+const SEED = { seed: 1, numRuns: 2_000 };
+const envelope = { sessionId: 'party', senderId: 'bo', seq: 3 };
+
+const SAMPLES = {
+  summaryRequest: {},
+  summary: { version, hostName: 'Host', trackCount: 2, participantCount: 1 },
+  hello: { version, name: 'Bo', secret: 'secret', runId: 'run' },
+  heartbeat: {},
+  leave: {},
+  end: {},
+  error: { seq: null, text: 'No.' },
+  notice: { text: 'Bo joined.' },
+  queueAdd: { trackId: 'bo:song' },
+  vote: { itemId: '1', vote: -1 },
+  remove: { itemId: '1' },
+  state: {
+    startedAt: 1,
+    people: '',
+    items: '',
+    marks: '',
+    acks: [0],
+    positionMs: 0,
+    isPaused: false,
+    problem: null,
+  },
+  artwork: { itemId: '1', jpegBase64: 'AAAA' },
+  share: { library: { revision: 1, trackCount: 0 } },
+  libraryRequest: { ownerId: 'bo', revision: 1, page: 0 },
+  library: { ownerId: 'bo', revision: 1, page: 0, tracks: '' },
+  fileRequest: { transferId: 1, trackId: 'bo:song' },
+  fileInfo: { transferId: 1, size: 9, extension: 'mp3', version: '1' },
+  fileAck: { transferId: 1, offset: 0 },
+  fileChunk: { transferId: 1, offset: 0, bytes: Uint8Array.of(0, 255, 7) },
+  fileCancel: { transferId: 1 },
+  fileError: { transferId: 1, reason: 'notShared' },
+  soundCloudSearch: { requestId: 1, query: 'night' },
+  soundCloudResults: { requestId: 1, tracks: [], failure: 'offline' },
+};
+const bodies = Object.keys(payloadSchemas).map((type) => ({
+  type,
+  payload: SAMPLES[type],
+}));
+const decode = (type, payload) =>
+  decodeMessage(JSON.stringify({ ...envelope, type, payload }));
+
+describe('messages', () => {
+  test.each(bodies)('$type survives the wire', (body) => {
+    expect(decodeMessage(encodeMessage(envelope, body)).value).toEqual({
+      ...envelope,
+      ...body,
+    });
+  });
+
+  test.each(bodies)(
+    '$type needs its payload, and each field in its own type',
+    ({ type, payload }) => {
+      for (const missing of [undefined, null, 'text'])
+        expect(decode(type, missing).ok).toBe(false);
+      for (const field of Object.keys(payload)) {
+        for (const wrong of [undefined, [[]], -2.5]) {
+          expect(decode(type, { ...payload, [field]: wrong }).ok, field).toBe(
+            false,
+          );
+        }
+      }
+    },
+  );
+
+  test.each(['constructor', '__proto__', 'dance', 7])(
+    'the type %j is refused',
+    (type) => {
+      expect(decode(type, {}).error).toEqual({
+        kind: 'unreadable',
+        detail: 'type',
+      });
+    },
+  );
+
+  test('another version is recognised whatever else it has changed', () => {
+    expect(decode('hello', { version: version + 1 }).error).toEqual({
+      kind: 'otherVersion',
+      senderIsNewer: true,
+    });
+    expect(decode('summary', { version: version - 1 }).error).toEqual({
+      kind: 'otherVersion',
+      senderIsNewer: false,
+    });
+  });
+
+  test('deep nesting is refused, not fatal', () => {
+    const deep = `${'['.repeat(400_000)}${']'.repeat(400_000)}`;
+    const frame = JSON.stringify({
+      ...envelope,
+      type: 'notice',
+      payload: { text: 0 },
+    }).replace(':0', `:${deep}`);
+    expect(decodeMessage(frame).ok).toBe(false);
+  });
+
+  test('random frames are refused', () => {
+    fc.assert(
+      fc.property(
+        fc.oneof(fc.uint8Array(), fc.string({ unit: 'binary' }), fc.json()),
+        (frame) => {
+          expect(decodeMessage(frame).error.kind).toBe('unreadable');
+        },
+      ),
+      SEED,
+    );
+  });
+
+  test('a mutated frame is refused, or is a message that survives the wire', () => {
+    const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), {
+      minLength: 1,
+      maxLength: 3,
+    });
+    let accepted = 0;
+    fc.assert(
+      fc.property(fc.constantFrom(...bodies), edits, (body, changes) => {
+        const frame = encodeMessage(envelope, body);
+        const bytes = Uint8Array.from(Buffer.from(frame));
+        for (const [at, byte] of changes) bytes[at % bytes.length] = byte;
+        const read = decodeMessage(
+          typeof frame === 'string' ? Buffer.from(bytes).toString() : bytes,
+        );
+        if (!read.ok) return;
+        accepted += 1;
+        expect(decodeMessage(encodeMessage({}, read.value))).toEqual(read);
+      }),
+      SEED,
+    );
+    expect(accepted).toBeGreaterThan(10);
+  });
+});
+
+describe('tables', () => {
+  const tag = fc.string({
+    unit: fc.oneof(
+      fc.string({ unit: 'binary', maxLength: 1 }),
+      fc.constantFrom('\t', '\n', ' '),
+    ),
+  });
+  const entry = fc.record(
+    {
+      assetId: fc.stringMatching(/^[\w-]{1,11}$/),
+      title: tag,
+      artist: tag,
+      album: tag,
+      durationMs: fc.nat(),
+      discNumber: fc.nat(9),
+      folderKey: fc.constant('folder'),
+    },
+    { requiredKeys: ['assetId', 'title', 'artist', 'album', 'durationMs'] },
+  );
+  const song = {
+    assetId: 'a',
+    title: 'T',
+    artist: 'A',
+    album: '',
+    durationMs: 1,
+  };
+
+  test('any entries arrive as their cleaned selves', () => {
+    fc.assert(
+      fc.property(fc.array(entry), (entries) => {
+        const cleaned = entries.map((each) => ({
+          ...each,
+          title: cleanText(each.title),
+          artist: cleanText(each.artist),
+          album: cleanText(each.album),
+        }));
+        expect(
+          libraryPageTable.read(libraryPageTable.write(entries)).value,
+        ).toEqual(cleaned);
+      }),
+      { ...SEED, numRuns: 300 },
+    );
+  });
+
+  test('the writer cuts long tags and brings odd numbers into range', () => {
+    const odd = [Number.NaN, -1, 2.6, Number.POSITIVE_INFINITY].map(
+      (durationMs) => ({ ...song, title: 'x'.repeat(301), durationMs }),
+    );
+    const { value } = libraryPageTable.read(libraryPageTable.write(odd));
+    expect(value.map(({ durationMs }) => durationMs)).toEqual([
+      0, 0, 3, 999_999_999_999_999,
+    ]);
+    expect(value[0].title).toHaveLength(300);
+  });
+
+  test.each([
+    ['assetId', '../a\nT\nA\n\n1\n\n\n\n'],
+    ['title', `a\n${'x'.repeat(301)}\nA\n\n1\n\n\n\n`],
+    ['title', 'a\nT\tU\nA\n\n1\n\n\n\n'],
+    ['artist', 'a\nT\n\u001b[2J\n\n1\n\n\n\n'],
+    ['durationMs', 'a\nT\nA\n\n\n\n\n\n'],
+    ['the number of columns', 'a\nT'],
+    [
+      `more than ${LIMITS.pageTracks} rows`,
+      libraryPageTable.write(Array(LIMITS.pageTracks + 1).fill(song)),
+    ],
+  ])('a page with a fault in %s is refused', (fault, text) => {
+    expect(libraryPageTable.read(text).error).toBe(fault);
+  });
+
+  test('whatever a mutated page yields is safe text', () => {
+    const page = libraryPageTable.write([song, song]);
+    fc.assert(
+      fc.property(fc.nat(page.length), fc.nat(0x2100), (at, unit) => {
+        const read = libraryPageTable.read(
+          page.slice(0, at) + String.fromCharCode(unit) + page.slice(at),
+        );
+        expect(
+          hasUnsafeCharacters(Object.values(read.value?.[0] ?? {}).join('')),
+        ).toBe(false);
+      }),
+      SEED,
+    );
+  });
+
+  test.each([
+    ['https://i1.sndcdn.com/art.jpg', true],
+    ['http://i1.sndcdn.com/art.jpg', false],
+    ['https://sndcdn.com.example/art.jpg', false],
+    ['https://i1.sndcdn.com@example.com/art.jpg', false],
+    ['https://example.com/.sndcdn.com/art.jpg', false],
+    ['file:///art.jpg', false],
+  ])('the artwork address %s is accepted: %s', (artworkUri, isAccepted) => {
+    const row = {
+      ...song,
+      id: '1',
+      key: 'soundcloud:tracks:1',
+      addedBy: 0,
+      addedAfterMs: 0,
+      artworkUri,
+    };
+    expect(itemsTable.read(itemsTable.write([row])).ok).toBe(isAccepted);
+  });
+});
