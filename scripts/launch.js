@@ -15,3 +15,7 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
   process.on(signal, () => program.kill(signal));
 }
 program.on('exit', (status) => process.exit(status ?? 1));
+
+// npm passes a signal only to the shell between it and this script, and some shells just die.
+const parent = process.ppid;
+setInterval(() => process.ppid !== parent && program.kill(), 500);
