@@ -36,6 +36,38 @@ describe('a player’s event', () => {
     expect([player.current.title, player.next]).toEqual(['X', null]);
   });
 
+  test.each([
+    ['failed', [], (player) => player.fail(), null],
+    ['ran out', [], (player) => player.finish(), null],
+    ['gave way to the next', ['Y'], (player) => player.finish(), 'Y'],
+  ])(
+    'that says a song %s, from before a skip began it again, leaves screen and speaker agreed',
+    async (_, later, endSong, expected) => {
+      const { host, player, settle } = await startPlayingParty();
+      host.add('X');
+      await settle();
+      player.holdEvents();
+      player.finish();
+      host.add(...later);
+      // Adding again votes it up, which makes it the player's successor.
+      host.add(...later);
+      await settle();
+      endSong(player);
+      for (const title of later) host.vote(title, 0);
+      await settle();
+      host.session.skip(host.view().nowPlaying.id);
+      await settle();
+      player.releaseEvents();
+      await settle();
+      player.playFor(500);
+      await settle();
+      expect([host.playing(), player.current?.title ?? null]).toEqual([
+        expected,
+        expected,
+      ]);
+    },
+  );
+
   test.each([Number.NaN, -5_000, Number.POSITIVE_INFINITY])(
     'with the position %d throws no guest out',
     async (positionMs) => {

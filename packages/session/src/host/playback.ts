@@ -47,6 +47,8 @@ export function createPlayback(options: PlaybackOptions) {
   let heldId: string | null = null;
   /** Undefined after `ended`, when a successor set too late for the old song may be following the new one. */
   let heldNext: PlayerItem | null | undefined = null;
+  /** The held song came from an `ended`, so no report of an earlier song can still be on its way. */
+  let hasMovedByItself = false;
   let successor: Item | null = null;
   let reportedMs = 0;
   let retriedAtMs: number | null = null;
@@ -113,6 +115,7 @@ export function createPlayback(options: PlaybackOptions) {
       startPlaying();
     } else if (source.kind === 'ready') {
       heldId = item.id;
+      hasMovedByItself = false;
       heldNext = null;
       player.start(playerItem(item, source.uri), reportedMs);
       setView({ positionMs: reportedMs });
@@ -153,8 +156,6 @@ export function createPlayback(options: PlaybackOptions) {
 
   function onEnded(nextId: string | null): void {
     errorsInARow = 0;
-    heldId = nextId;
-    heldNext = undefined;
     // The player moved on by itself, maybe to a song that left the queue in the same instant.
     const next = queue.upcoming().find(({ id }) => id === nextId);
     const source = next && sources.of(next);
@@ -163,13 +164,16 @@ export function createPlayback(options: PlaybackOptions) {
       advance();
       return;
     }
+    heldId = next.id;
+    heldNext = undefined;
+    hasMovedByItself = true;
     changeTo(next);
     onSong({ item: next, uri: source.uri });
   }
 
   function onFailed(item: Item): void {
-    heldId = null;
-    heldNext = null;
+    // A late event may be about an earlier start of this song, so silence is never taken on trust.
+    silence();
     const mayHaveExpired =
       item.track.source === 'soundcloud' &&
       (retriedAtMs === null ||
@@ -228,6 +232,11 @@ export function createPlayback(options: PlaybackOptions) {
     },
 
     onPlayerEvent(event: PlayerEvent): void {
+      if (hasMovedByItself && event.type === 'status' && event.id !== heldId) {
+        // That `ended` was out of date, and the player has another song.
+        silence();
+        onChange();
+      }
       const item = queue.playing();
       if (event.id !== heldId || item?.id !== event.id) return;
       if (event.type === 'status') onStatus(event.positionMs, event.isPaused);
