@@ -1,19 +1,31 @@
 import type { Track } from '@group-music/protocol';
+import type { Song } from '@group-music/search';
 import { useAddToQueue } from '@/hooks/use-add-to-queue';
 import { IconButton } from './icon-button';
 
-interface Props {
-  track: Track;
-}
+const LOOKS = {
+  available: { icon: 'plus-thick', tone: 'primary', note: '' },
+  queued: { icon: 'check-bold', tone: 'selected', note: ', already queued' },
+  playing: { icon: 'volume-high', tone: 'selected', note: ', playing now' },
+  away: { icon: 'plus-thick', tone: 'plain', note: ', owner away' },
+} as const;
+
+/** A song from the libraries, whose surest copy is added, or one SoundCloud track. */
+type Props = { song: Song } | { track: Track };
 
 /** Stays pressable once the song is queued, because adding it again is an up-vote. */
-export function AddToQueueButton({ track }: Props) {
-  const { add, isQueued } = useAddToQueue(track);
+export function AddToQueueButton(props: Props) {
+  const song: Song =
+    'song' in props
+      ? props.song
+      : { id: props.track.id, copies: [props.track] };
+  const { add, standing } = useAddToQueue(song);
+  const look = LOOKS[typeof standing === 'number' ? 'queued' : standing];
   return (
     <IconButton
-      icon={isQueued ? 'check-bold' : 'plus-thick'}
-      tone={isQueued ? 'selected' : 'primary'}
-      label={`Add to queue: ${track.title}${isQueued ? ', already queued' : ''}`}
+      icon={look.icon}
+      tone={look.tone}
+      label={`Add to queue: ${song.copies[0].title}${look.note}`}
       onPress={add}
     />
   );

@@ -1,19 +1,22 @@
-import type { Track } from '@group-music/protocol';
+import type { Song } from '@group-music/search';
 import { tick } from '@/platform/haptics';
-import { useSession, useSessionView } from '@/stores/session';
+import { useSessionStore, useSessionView } from '@/stores/session';
+import { standingOf, trackToAdd } from '@/stores/song-standing';
+import { toast } from '@/stores/toasts';
 
-export function useAddToQueue(track: Track) {
-  const session = useSession();
-  const isQueued = useSessionView(
-    ({ nowPlaying, queue }) =>
-      nowPlaying?.track.id === track.id ||
-      queue.some((item) => item.track.id === track.id),
-  );
+export function useAddToQueue(song: Song) {
+  const standing = useSessionView((view) => standingOf(view, song));
 
   function add() {
+    const { session, view } = useSessionStore.getState();
+    const track = trackToAdd(view, song);
+    if (!track) {
+      toast('That song’s owner is away. Add it when they are back.');
+      return;
+    }
     tick();
     session?.add(track);
   }
 
-  return { add, isQueued };
+  return { add, standing };
 }
