@@ -22,7 +22,7 @@ export const LIMITS = {
   /** Chunks sent and not yet acknowledged. Few, so that a vote never waits behind a song. */
   chunkWindow: 3,
   /** Few, so that a vote never waits long behind a page. */
-  pageTracks: 100,
+  pageTracks: 50,
   /** Participants, and those who have gone but whose votes or songs remain. */
   knownPeople: 100,
   /** A cover as JPEG, before base64. */

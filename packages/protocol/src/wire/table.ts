@@ -1,4 +1,4 @@
-import { array } from 'yup';
+import { mixed } from 'yup';
 import { fail, ok, type Result } from '../result.ts';
 
 /** How one field is written to a cell, and checked and read from it. No cell holds a tab or a line break. */
@@ -30,7 +30,7 @@ export function defineTable<Row extends object>(
     (name) => ({
       name,
       column: columns[name],
-      schema: array().test((cells = []) => columns[name].accepts(cells)),
+      schema: mixed((cells): cells is string[] => columns[name].accepts(cells)),
     }),
   );
 
@@ -56,9 +56,7 @@ export function defineTable<Row extends object>(
       for (const [index, { name, column, schema }] of fields.entries()) {
         const cells = cellsOf(lines[index]);
         while (cells.length < rows.length) cells.push('');
-        const fits =
-          cells.length === rows.length &&
-          schema.isValidSync(cells, { strict: true });
+        const fits = cells.length === rows.length && schema.isType(cells);
         if (!fits) return fail(name);
         let at = 0;
         for (const row of rows) row[name] = column.read(cells[at++] ?? '');

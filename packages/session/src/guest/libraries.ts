@@ -8,6 +8,20 @@ import { createOwnLibrary, type OwnLibrary } from '../shared/own-library.ts';
 import type { ViewStore } from '../shared/view-store.ts';
 import { SAY } from '../shared/words.ts';
 
+const ROUND_TRIPS_WANTED = 128;
+const MOST_PAGES_IN_FLIGHT = 16;
+
+/**
+ * A library that arrives mid-party goes to everyone at once, so each guest takes it a page at a time
+ * and leaves the air to votes. A newcomer with a long backlog asks for more, to finish about as soon.
+ */
+function windowFor(backlog: number): number {
+  return Math.min(
+    Math.ceil(backlog / ROUND_TRIPS_WANTED),
+    MOST_PAGES_IN_FLIGHT,
+  );
+}
+
 /** A guest's side of libraries: offering its own, and fetching the others' from the host. */
 export function createGuestLibraries(
   selfId: string,
@@ -20,6 +34,7 @@ export function createGuestLibraries(
   let people: readonly PersonRow[] = [];
   const heldRevisions = new Map<string, number>();
   const puller = createLibraryPuller({
+    windowFor,
     request: (payload) => send({ type: 'libraryRequest', payload }),
     onWhole({ ownerId, revision }, { tracks }) {
       heldRevisions.set(ownerId, revision);

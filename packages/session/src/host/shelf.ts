@@ -11,6 +11,8 @@ import {
 import type { Library } from '../shared/own-library.ts';
 import type { Guest } from './roster.ts';
 
+const PAGES_IN_FLIGHT = 8;
+
 interface Held {
   readonly library: Library;
   /** The host's own count, which never repeats, whoever restarts. */
@@ -43,6 +45,7 @@ export function createShelf(
 
   function startPull(guest: Guest): Incoming {
     const puller = createLibraryPuller({
+      windowFor: () => PAGES_IN_FLIGHT,
       request: (payload) =>
         guest.link?.send({ type: 'libraryRequest', payload }),
       onWhole: (_, library) => settle(guest.deviceId, library),

@@ -11,13 +11,6 @@ import {
 } from '@group-music/protocol';
 import type { Library } from './own-library.ts';
 
-/**
- * One library that arrives mid-party goes to everyone at once, so each guest takes it a page at a time
- * and leaves the air to votes. A newcomer with a long backlog asks for more, to finish about as soon.
- */
-const ROUND_TRIPS_WANTED = 64;
-const MOST_PAGES_IN_FLIGHT = 8;
-
 export interface Announcement {
   readonly ownerId: string;
   readonly revision: number;
@@ -31,6 +24,8 @@ interface Pull extends Announcement {
 }
 
 export interface PullerOptions {
+  /** How many pages to have in flight, when this many are wanted in all. */
+  windowFor(backlog: number): number;
   request(page: Payload<'libraryRequest'>): void;
   onWhole(announcement: Announcement, library: Library): void;
 }
@@ -41,7 +36,11 @@ export type LibraryPuller = ReturnType<typeof createLibraryPuller>;
  * Fetches libraries from one peer, one after another and a few pages at a time.
  * The receiver sets the pace, so a library never floods a socket, and a drop loses no page.
  */
-export function createLibraryPuller({ request, onWhole }: PullerOptions) {
+export function createLibraryPuller({
+  windowFor,
+  request,
+  onWhole,
+}: PullerOptions) {
   let pulls: Pull[] = [];
   let pagesInFlight = 1;
 
@@ -89,10 +88,7 @@ export function createLibraryPuller({ request, onWhole }: PullerOptions) {
         (sum, { trackCount }) => sum + pageCount(trackCount),
         0,
       );
-      pagesInFlight = Math.min(
-        Math.ceil(backlog / ROUND_TRIPS_WANTED),
-        MOST_PAGES_IN_FLIGHT,
-      );
+      pagesInFlight = windowFor(backlog);
       advance();
     },
 
