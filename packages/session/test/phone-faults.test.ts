@@ -9,11 +9,12 @@ import {
 } from './support/party.ts';
 
 describe('a player’s event', () => {
-  test('that reports playing from before Pause does not undo it', async () => {
-    const { host, player, settle } = await startPlayingParty();
+  test('that reports playing from before Pause does not undo it, whatever the clock says', async () => {
+    const { host, player, clock, settle } = await startPlayingParty();
     player.holdEvents();
     player.playFor(500);
     host.session.pause();
+    host.clock.now = () => clock.now() + 7_000;
     await settle();
     player.releaseEvents();
     await settle();

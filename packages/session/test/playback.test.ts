@@ -68,9 +68,8 @@ describe('playback', () => {
       true,
       true,
     ]);
-    await clock.advance(1_000);
     player.resume();
-    player.playFor(0);
+    player.playFor(2_000);
     await settle();
     expect(bo.view().playback.isPaused).toBe(false);
   });

@@ -91,7 +91,6 @@ export function hostSession(options: HostOptions): HostSession {
     queue,
     sources,
     clock,
-    awakeMs,
     announce,
     onSong: cover.follow,
     onChange,

@@ -11,15 +11,14 @@ const ERRORS_BEFORE_PAUSE = 3;
 const DRIFT_MS = 1_000;
 /** A stream that played this long since its last new link has expired anew; one that didn't is broken. */
 const PLAYED_SINCE_RETRY_MS = 30_000;
-/** For this long after Pause, a report of playing may date from before it. A true one is repeated. */
-const STALE_STATUS_MS = 1_000;
+/** After Pause, a report of playing may date from before it, until the song has moved on this far. */
+const STALE_STATUS_MS = 1_500;
 
 export interface PlaybackOptions {
   readonly player: Player;
   readonly queue: Queue;
   readonly sources: Sources;
   readonly clock: Clock;
-  awakeMs(): number;
   announce(text: string): void;
   /** The playing item and its address, once the player has it; nothing when it ends. */
   onSong(song: { item: Item; uri: string } | null): void;
@@ -35,8 +34,7 @@ export type Playback = ReturnType<typeof createPlayback>;
 
 /** Decides what plays now and next, and keeps the player in step with that. */
 export function createPlayback(options: PlaybackOptions) {
-  const { player, queue, sources, clock, awakeMs, announce, onSong, onChange } =
-    options;
+  const { player, queue, sources, clock, announce, onSong, onChange } = options;
   let view: PlaybackView = {
     positionMs: 0,
     measuredAt: clock.now(),
@@ -52,7 +50,8 @@ export function createPlayback(options: PlaybackOptions) {
   let successor: Item | null = null;
   let reportedMs = 0;
   let retriedAtMs: number | null = null;
-  let pausedAtMs = Number.NEGATIVE_INFINITY;
+  /** The last position reported before the app's own Pause, while that pause lasts. */
+  let pausedAtMs: number | null = null;
   let errorsInARow = 0;
 
   function setView(change: Partial<PlaybackView>): void {
@@ -86,6 +85,7 @@ export function createPlayback(options: PlaybackOptions) {
     queue.play(next);
     reportedMs = 0;
     retriedAtMs = null;
+    pausedAtMs &&= 0;
     setView({ positionMs: 0 });
     onSong(null);
   }
@@ -149,6 +149,7 @@ export function createPlayback(options: PlaybackOptions) {
 
   function resume(): void {
     errorsInARow = 0;
+    pausedAtMs = null;
     if (!view.isPaused) return;
     if (heldId !== null && heldId === queue.playing()?.id) player.resume();
     setView({ isPaused: false, problem: null });
@@ -192,8 +193,10 @@ export function createPlayback(options: PlaybackOptions) {
   }
 
   function onStatus(positionMs: number, isPaused: boolean): void {
-    if (view.isPaused && !isPaused && awakeMs() - pausedAtMs < STALE_STATUS_MS)
-      return;
+    if (!isPaused && pausedAtMs !== null) {
+      if (positionMs - pausedAtMs <= STALE_STATUS_MS) return;
+      pausedAtMs = null;
+    }
     // A player that is still loading may give NaN or less than zero, which no `state` can carry.
     if (Number.isFinite(positionMs)) reportedMs = Math.max(0, positionMs);
     const hasDrifted =
@@ -221,7 +224,7 @@ export function createPlayback(options: PlaybackOptions) {
     pause(): void {
       if (view.isPaused || !queue.playing()) return;
       if (heldId !== null) player.pause();
-      pausedAtMs = awakeMs();
+      pausedAtMs = reportedMs;
       setView({ isPaused: true });
     },
 
