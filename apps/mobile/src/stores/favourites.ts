@@ -1,0 +1,48 @@
+import { LIMITS, type Track } from '@group-music/protocol';
+import { array, type InferType, number, object, string } from 'yup';
+import { storedRecord } from '@/platform/stored-record';
+import { savedList } from './saved-list';
+
+const tagSchema = string().defined().max(LIMITS.tagLength);
+
+const favouriteSchema = object({
+  trackTitle: tagSchema,
+  artist: tagSchema,
+  album: tagSchema,
+  /** Tells a song's versions apart when it is looked for again. */
+  durationMs: number().required().min(0),
+  ownerName: string().defined().max(LIMITS.nameLength),
+  originalTrackId: string().required(),
+  savedAt: number().required(),
+}).required();
+export type Favourite = InferType<typeof favouriteSchema>;
+
+/** By its tags and not its id, so a song is still a favourite when another friend brings it. */
+export function songKey(title: string, artist: string, album: string): string {
+  return `${title}\n${artist}\n${album}`.toLowerCase();
+}
+
+export const favourites = savedList<Favourite>(
+  'favourites',
+  storedRecord({
+    key: 'favourites',
+    version: 1,
+    schema: array(favouriteSchema).required(),
+    initial: [],
+  }),
+  ({ trackTitle, artist, album }) => songKey(trackTitle, artist, album),
+);
+
+export const useFavourites = favourites.useSaved;
+
+export function saveFavourite(track: Track, ownerName: string): Promise<void> {
+  return favourites.save({
+    trackTitle: track.title,
+    artist: track.artist,
+    album: track.album,
+    durationMs: track.durationMs,
+    ownerName,
+    originalTrackId: track.id,
+    savedAt: Date.now(),
+  });
+}

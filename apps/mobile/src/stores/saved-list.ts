@@ -1,0 +1,71 @@
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import type { StoredRecord } from '@/platform/stored-record';
+import { toast, toastFailure } from './toasts';
+
+/** Android cannot read back a record over 2 MB, and this many of the longest entries stay under it. */
+export const MAX_SAVED = 500;
+
+interface Saved<Entry> {
+  /** Newest first. Null until they have been read, and while they cannot be. */
+  readonly entries: readonly Entry[] | null;
+  readonly keys: ReadonlySet<string>;
+  /** Why the entries could not be read. */
+  readonly problem: string | null;
+}
+
+/** Things that a person keeps, each once. The store changes only after the device's storage has. */
+export interface SavedList<Entry> {
+  readonly useSaved: UseBoundStore<StoreApi<Saved<Entry>>>;
+  keyOf(entry: Entry): string;
+  load(): Promise<void>;
+  save(entry: Entry): Promise<void>;
+  remove(key: string): Promise<void>;
+  /** Keeps an unreadable list on the device, and begins an empty one. */
+  startAfresh(): Promise<void>;
+}
+
+export function savedList<Entry>(
+  pluralName: string,
+  record: StoredRecord<Entry[]>,
+  keyOf: (entry: Entry) => string,
+): SavedList<Entry> {
+  const unread = { entries: null, keys: new Set<string>(), problem: null };
+  const useSaved = create<Saved<Entry>>(() => unread);
+
+  function show(entries: readonly Entry[]) {
+    const keys = new Set(entries.map(keyOf));
+    useSaved.setState({ entries, keys, problem: null });
+  }
+
+  async function load() {
+    const stored = await record.read();
+    if (stored.ok) show(stored.value);
+    else useSaved.setState({ ...unread, problem: stored.error.message });
+  }
+
+  async function change(edit: (entries: Entry[]) => Entry[]) {
+    const stored = await record.update(edit);
+    if (stored.ok) show(stored.value);
+    else toastFailure(stored);
+  }
+
+  return {
+    useSaved,
+    keyOf,
+    load,
+    save: (entry) =>
+      change((entries) => {
+        const key = keyOf(entry);
+        if (entries.some((saved) => keyOf(saved) === key)) return entries;
+        if (entries.length < MAX_SAVED) return [entry, ...entries];
+        toast(`You can keep ${MAX_SAVED} ${pluralName}. Remove one first.`);
+        return entries;
+      }),
+    remove: (key) =>
+      change((entries) => entries.filter((saved) => keyOf(saved) !== key)),
+    async startAfresh() {
+      toastFailure(await record.setAside());
+      await load();
+    },
+  };
+}
