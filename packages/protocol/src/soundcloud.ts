@@ -7,10 +7,10 @@ export const SOUNDCLOUD_OWNER = 'sc';
 
 /** The only artwork addresses that a device fetches. */
 export const SOUNDCLOUD_ARTWORK =
-  /^https:\/\/(?:[a-z\d-]+\.)+sndcdn\.com\/[!-~]{0,300}$/;
+  /^https:\/\/(?:[a-z\d-]{1,63}\.){1,2}sndcdn\.com\/[!-~]{0,300}$/;
 /** The only pages that a device opens. */
 export const SOUNDCLOUD_PAGE =
-  /^https:\/\/(?:[a-z\d-]+\.)*soundcloud\.com\/[!-~]{0,400}$/;
+  /^https:\/\/(?:[a-z\d-]{1,63}\.)?soundcloud\.com\/[!-~]{0,400}$/;
 export const SOUNDCLOUD_URN = /^\w[\w:.-]{0,99}$/;
 
 const tagSchema = string()

@@ -116,12 +116,12 @@ function readPeople(
       trackCount: trackCount ?? 0,
       connected: presence === 'connected',
     }));
-  const isWithinLimits =
+  const isSound =
+    new Set(people.value.map(({ deviceId }) => deviceId)).size ===
+      people.value.length &&
     participants.length <= LIMITS.participants &&
     participants.every(({ trackCount }) => trackCount <= LIMITS.libraryTracks);
-  return isWithinLimits
-    ? ok({ people: people.value, participants })
-    : fail('people');
+  return isSound ? ok({ people: people.value, participants }) : fail('people');
 }
 
 /** The rows, each `width` long, in which two texts of one length differ. Halving leaves the work to native comparisons. */
@@ -169,7 +169,11 @@ export function createStateReader() {
     facts = rows.value.map((row) =>
       readFacts(row, roster.people, state.startedAt),
     );
-    return ok(true);
+    // Screens key their rows by these.
+    const ids = new Set(
+      facts.flatMap((each) => (each ? [each.id, each.track.id] : [])),
+    );
+    return ids.size === 2 * facts.length ? ok(true) : fail('items');
   }
 
   return function readState(state: Payload<'state'>): Result<Room, string> {
@@ -204,6 +208,8 @@ export function createStateReader() {
 
     const queued = [...items];
     const playingAt = marks.indexOf(STATE_MARKS.playing);
+    if (playingAt !== marks.lastIndexOf(STATE_MARKS.playing))
+      return fail('marks');
     const [nowPlaying = null] =
       playingAt < 0 ? [] : queued.splice(playingAt / width, 1);
     return ok({ ...roster, nowPlaying, queued });
