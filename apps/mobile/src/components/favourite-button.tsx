@@ -1,11 +1,5 @@
 import type { Track } from '@group-music/protocol';
-import { tick } from '@/platform/haptics';
-import {
-  favourites,
-  saveFavourite,
-  songKey,
-  useFavourites,
-} from '@/stores/favourites';
+import { songKey, toggleFavourite, useFavourites } from '@/stores/favourites';
 import { IconButton } from './icon-button';
 
 interface Props {
@@ -16,19 +10,13 @@ interface Props {
 export function FavouriteButton({ track, ownerName }: Props) {
   const key = songKey(track.title, track.artist, track.album);
   const isOn = useFavourites((saved) => saved.keys.has(key));
-
-  function toggle() {
-    tick();
-    void (isOn ? favourites.remove(key) : saveFavourite(track, ownerName));
-  }
-
   return (
     <IconButton
       icon={isOn ? 'heart' : 'heart-outline'}
       tone={isOn ? 'against' : 'plain'}
       label={`Favourite: ${track.title}`}
       isOn={isOn}
-      onPress={toggle}
+      onPress={() => toggleFavourite(track, ownerName)}
     />
   );
 }

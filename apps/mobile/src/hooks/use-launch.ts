@@ -3,6 +3,8 @@ import { PixelifySans_500Medium } from '@expo-google-fonts/pixelify-sans/500Medi
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { bookmarks } from '@/stores/bookmarks';
+import { favourites } from '@/stores/favourites';
 import { sweepSessionCache } from '@/stores/hosting';
 import { loadMusic, loadSharing, useMusic } from '@/stores/music';
 import { loadProfile } from '@/stores/profile';
@@ -23,6 +25,8 @@ export function useLaunch(): boolean {
   useEffect(() => {
     sweepSessionCache();
     void loadMusic();
+    void favourites.load();
+    void bookmarks.load();
     void Promise.all([loadProfile(), loadSharing()]).then(() =>
       setHasData(true),
     );

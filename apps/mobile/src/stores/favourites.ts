@@ -35,8 +35,11 @@ export const favourites = savedList<Favourite>(
 
 export const useFavourites = favourites.useSaved;
 
-export function saveFavourite(track: Track, ownerName: string): Promise<void> {
-  return favourites.save({
+export function toggleFavourite(
+  track: Track,
+  ownerName: string,
+): Promise<void> {
+  return favourites.toggle({
     trackTitle: track.title,
     artist: track.artist,
     album: track.album,

@@ -1,4 +1,5 @@
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
+import { tick } from '@/platform/haptics';
 import type { StoredRecord } from '@/platform/stored-record';
 import { toast, toastFailure } from './toasts';
 
@@ -18,8 +19,9 @@ export interface SavedList<Entry> {
   readonly useSaved: UseBoundStore<StoreApi<Saved<Entry>>>;
   keyOf(entry: Entry): string;
   load(): Promise<void>;
-  save(entry: Entry): Promise<void>;
-  remove(key: string): Promise<void>;
+  /** Saves the entry, or removes it when it shows as saved. */
+  toggle(entry: Entry): Promise<void>;
+  remove(entry: Entry): Promise<void>;
   /** Keeps an unreadable list on the device, and begins an empty one. */
   startAfresh(): Promise<void>;
 }
@@ -49,20 +51,31 @@ export function savedList<Entry>(
     else toastFailure(stored);
   }
 
+  function save(entry: Entry) {
+    return change((entries) => {
+      const key = keyOf(entry);
+      if (entries.some((saved) => keyOf(saved) === key)) return entries;
+      if (entries.length < MAX_SAVED) return [entry, ...entries];
+      toast(`You can keep ${MAX_SAVED} ${pluralName}. Remove one first.`);
+      return entries;
+    });
+  }
+
+  function remove(entry: Entry) {
+    const key = keyOf(entry);
+    return change((entries) => entries.filter((saved) => keyOf(saved) !== key));
+  }
+
   return {
     useSaved,
     keyOf,
     load,
-    save: (entry) =>
-      change((entries) => {
-        const key = keyOf(entry);
-        if (entries.some((saved) => keyOf(saved) === key)) return entries;
-        if (entries.length < MAX_SAVED) return [entry, ...entries];
-        toast(`You can keep ${MAX_SAVED} ${pluralName}. Remove one first.`);
-        return entries;
-      }),
-    remove: (key) =>
-      change((entries) => entries.filter((saved) => keyOf(saved) !== key)),
+    remove,
+    toggle(entry) {
+      tick();
+      const isSaved = useSaved.getState().keys.has(keyOf(entry));
+      return isSaved ? remove(entry) : save(entry);
+    },
     async startAfresh() {
       toastFailure(await record.setAside());
       await load();
