@@ -79,14 +79,14 @@ function summarise(group: 'artists' | 'albums', places: readonly Place[]) {
 export function toArtist(places: readonly Place[]): Artist {
   const { fullest, id, songCount, ownerIds } = summarise('artists', places);
   const name = fullest.member.artistNames[fullest.row] ?? '';
-  return { id, name, letter: letterOf(sortKey(name)), songCount, ownerIds };
+  return { id, name, letter: letterOf(name), songCount, ownerIds };
 }
 
 export function toAlbum(places: readonly Place[]): Album {
   const { fullest, id, songCount, ownerIds } = summarise('albums', places);
   const name = fullest.member.albumNames[fullest.row] ?? '';
   const artist = fullest.member.albumCredits[fullest.row] ?? '';
-  const letter = letterOf(sortKey(name));
+  const letter = letterOf(name);
   return { id, name, artist, letter, songCount, ownerIds };
 }
 

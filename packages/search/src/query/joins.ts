@@ -21,7 +21,7 @@ export function findJoin(
   term: string,
   unfinished: boolean,
 ): Join | undefined {
-  if (term.length < MIN_LENGTH && !unfinished) return undefined;
+  if (term.length < MIN_LENGTH) return undefined;
   const known = new Map<number, Join | undefined>();
 
   function joinFrom(offset: number): Join | undefined {

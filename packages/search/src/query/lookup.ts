@@ -33,6 +33,8 @@ export interface TermLookup {
   readonly codes: Uint8Array;
   /** The ways in which the term is several words with the spaces left out. */
   readonly join: Join | undefined;
+  /** For a join whose last word is unfinished. */
+  readonly unfinishedJoinGrade: number;
   /** A row that holds the join has a word from each of these. */
   readonly joinNeeds: readonly GradedRange[][];
 }
@@ -98,14 +100,15 @@ function bestFirst(a: GradedRange, b: GradedRange): number {
 function lookUpTerm({ names, shelves }: Library, term: Term): TermLookup {
   const { vocabulary } = names;
   const { text, isForgiven } = term;
-  const unfinished = isForgiven || text.length >= MIN_UNFINISHED_JOIN;
-  const join = findJoin(names, text, unfinished);
+  const isLong = text.length >= MIN_UNFINISHED_JOIN;
+  const join = findJoin(names, text, isLong || isForgiven);
   const joinNeeds = join ? needsOf(join, shelves.tracks) : [];
   const lookup: TermLookup = {
     term,
     ranges: [...(joinNeeds[0] ?? [])],
     codes: new Uint8Array(vocabulary.size),
     join,
+    unfinishedJoinGrade: isLong ? GRADE.start : GRADE.typoStart,
     joinNeeds,
   };
   if (isForgiven) {

@@ -112,8 +112,8 @@ export class RowScorer {
       let grade = code & GRADE_MASK;
       const count = 1 + ((code >> SPAN_SHIFT) & SPAN_MASK);
       if (grade < GRADE.inside && code !== 0 && lookup.join) {
-        const joined = this.followJoin(lookup.join, at);
-        if (joined !== 0) {
+        const joined = this.followJoin(lookup, at);
+        if (joined > grade && joined >= leastGrade) {
           grade = joined;
           at = this.joinEnd;
           // Spaces as they were typed win a tie, here and for a word typed in pieces.
@@ -141,18 +141,19 @@ export class RowScorer {
   }
 
   /** The grade with which the words from a token on spell the term, or 0. */
-  private followJoin(first: Join, start: number): number {
+  private followJoin(lookup: TermLookup, start: number): number {
     const { tokens, connectors } = this.names;
-    let join = first;
-    for (let at = start; ; at++) {
+    let { join } = lookup;
+    for (let at = start; join; at++) {
       const word = (tokens[at] ?? 0) >> FLAG_BITS;
       if (word >= join.endings.from && word < join.endings.to) {
         this.joinEnd = at;
-        return word === join.whole ? GRADE.word : GRADE.start;
+        return word === join.whole ? GRADE.word : lookup.unfinishedJoinGrade;
       }
-      const rest = join.steps.get(word);
+      const rest: Join | undefined = join.steps.get(word);
       if (rest) join = rest;
-      else if (at === start || !connectors.includes(word)) return 0;
+      else if (at === start || !connectors.includes(word)) break;
     }
+    return 0;
   }
 }

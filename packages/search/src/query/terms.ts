@@ -67,11 +67,12 @@ export function parseQuery(input: string): Query {
     });
 
   const hasLetters = words.some(({ isMark }) => !isMark);
+  const hasPlus = words.some(({ text }) => text === '+');
   const terms = words.map(({ text, isMark }, index) => {
     const isAlone = words.length === 1;
     const isLast = index === words.length - 1;
     const synonyms = isAlone ? [] : synonymsOf(text);
-    const isOptional = hasLetters && isMark;
+    const isOptional = isMark && (hasLetters || (hasPlus && text !== '+'));
     const id = `${text} ${synonyms.length} ${isOptional}`;
     return {
       text,

@@ -14,6 +14,8 @@ const BRACKET_BREAK = /^[([（]/;
 const CLOSING_BRACKET = /^([^([（]*)[)\]）]/;
 const TITLE_NOTE = new RegExp(`\\s[([]|[（【]|\\s[-–—]\\s|\\s${FEAT}`, 'i');
 
+const HAS_WORD = /[\p{L}\p{N}]/u;
+
 const VERSION =
   /\b(?:live|(?:re)?mix(?:ed)?|rmx|edit|acoustic|unplugged|demo|instrumental|karaoke|cover|version|dub|rework|bootleg|sped up|slowed|reprise|sessions?|vivo|a ?cappella)\b/;
 const ORIGINAL =
@@ -37,7 +39,8 @@ export function cutCredit(credit: string): string[] {
 /** Cuts a title into its name and, if it has one, the note after it: "Help!", " - Live". */
 export function cutTitle(title: string): string[] {
   const note = MAY_HAVE_NOTE.test(title) ? title.search(TITLE_NOTE) : -1;
-  return note > 0 ? [title.slice(0, note), title.slice(note)] : [title];
+  const isWorded = note > 0 && HAS_WORD.test(title.slice(note));
+  return isWorded ? [title.slice(0, note), title.slice(note)] : [title];
 }
 
 /** True when a title's note tells of a live take, a remix or the like. */

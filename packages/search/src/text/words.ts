@@ -113,6 +113,8 @@ export function sortKey(name: string): string {
   return key >= 'a' && key < '{' ? key : `~${key}`;
 }
 
-export function letterOf(key: string): string {
+/** The letter that a name is listed under: `A` to `Z`, or `#` for the rest. */
+export function letterOf(name: string): string {
+  const key = sortKey(name);
   return key.startsWith('~') ? '#' : key.charAt(0).toUpperCase();
 }

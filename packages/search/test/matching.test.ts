@@ -1,0 +1,291 @@
+import { describe, expect, test } from 'vitest';
+import { catalogOf, rowsOf } from './support.ts';
+
+const OTHER = { title: 'Zzyzx', artist: 'Qwfp', album: 'Vvvv' };
+
+async function searchFor(title: string, query: string) {
+  return (await catalogOf([{ title }, OTHER])).search(query);
+}
+
+describe('matches as typed', () => {
+  test.each([
+    ['Łódź', 'lodz'],
+    ['Đen Vâu', 'den vau'],
+    ['Đorđe', 'djordje'],
+    ['Þú og ég', 'thu og eg'],
+    ['Cœur', 'coeur'],
+    ['Coeur', 'cœur'],
+    ['Ænima', 'aenima'],
+    ['Işık', 'ISIK'],
+    ['İstanbul', 'istanbul'],
+    ['Istanbul', 'ıstanbul'],
+    ['STRAẞE', 'strasse'],
+    ['ΟΔΥΣΣΈΑΣ', 'οδυσσεας'],
+    ['Κόσμος', 'ΚΟΣ'],
+    ['Ёлка', 'елка'],
+    ['Ｈｅｌｌｏ　Ｗｏｒｌｄ', 'hello world'],
+    ['Hello', 'ＨＥＬ'],
+    ['𝐁𝐨𝐥𝐝', 'bold'],
+    ['Motörhead', 'motoerhead'],
+    ['Moto\u0308rhead', 'motoerh'],
+    ['Søren på', 'soeren paa'],
+    ['Soft\u00adhyphen', 'softhyphen'],
+    ['ｶﾞﾗｽの靴', 'ガラス'],
+    ['ガラスの靴', 'がらす'],
+    ['ガラスの靴', 'か'],
+    ['夜に駆ける', '駆け'],
+    ['夜の 電車', 'の電車'],
+    ['東京Tower', 'tower'],
+    ['𠮷野家', '野'],
+    ['방탄소년단', '소년'],
+    ['ความรักของฉัน', 'รัก'],
+    ['दिल से', 'दिल'],
+    ['حَبِيبِي', 'حبيبي'],
+    ['أحبك', 'احبك'],
+    ['שָׁלוֹם', 'שלום'],
+    ['١٩٩٩', '1999'],
+    ['P!nk', 'pink'],
+    ['P!nk', 'p!nk'],
+    ['P!nk', 'p nk'],
+    ['Pink', 'p!nk'],
+    ['Ke$ha', 'kesha'],
+    ['A$AP Rocky', 'asap'],
+    ['Ty Dolla $ign', 'dolla sign'],
+    ['$uicideboy$', 'suicideboys'],
+    ['Panic! At The Disco', 'panic! at'],
+    ['R.E.M.', 'rem'],
+    ['R.E.M.', 'r e m'],
+    ['REM', 'r.e.m.'],
+    ['AC/DC', 'acd'],
+    ['ACDC', 'ac/dc'],
+    ['Blink-182', 'blink182'],
+    ['Blink182', 'blink 182'],
+    ["Guns N' Roses", 'guns and roses'],
+    ["Guns N' Roses", 'guns & roses'],
+    ["Guns N' Roses", 'gunsnroses'],
+    ["Rock'n'Roll", 'rock and roll'],
+    ['Rock & Roll', 'rock n roll'],
+    ['Florence + the Machine', 'florence an'],
+    ['Florence and the Machine', 'florence + the'],
+    ['Simon & Garfunkel', 'simongarfunkel'],
+    ['R&B', 'rb'],
+    ['R&B', 'r&b'],
+    ["Don't Stop", 'don t stop'],
+    ['Don´t Stop', 'dontstop'],
+    ['Don`t Stop', 'dont'],
+    ['Dont Stop', 'don’t'],
+    ["L'amour", 'amour'],
+    ["L'amour", 'lamo'],
+    ['Sunflower', 'sun flower'],
+    ['Sunflower', 'sun fl'],
+    ['Sun Flower', 'sunflower'],
+    ['Let It Be', 'letitbe'],
+    ['Stay (ft. Ada)', 'stay featuring ada'],
+    ['Queen Innuendo', 'queen - innuendo'],
+    ['!!!', '!'],
+    ['?', '?'],
+    ['+', '+'],
+    ['= (Tour Edition)', '='],
+    ['÷ (Deluxe)', '÷'],
+    ['🔥🔥', '🔥'],
+    ['I ❤️ U', '❤'],
+    ['👍🏽', '👍'],
+    ['__proto__', 'proto'],
+  ])('%s by "%s"', async (title, query) => {
+    const { tracks, approximate } = await searchFor(title, query);
+    expect(rowsOf(tracks)).toEqual([0]);
+    expect(approximate).toBe(false);
+  });
+
+  test.each([
+    ['바다', 'ㅂ 바 받 바다'],
+    ['달과 닭', 'ㄷ 다 달 닭 달고 달과'],
+  ])('%s at each key of a Korean keyboard', async (title, states) => {
+    for (const state of states.split(' ')) {
+      const { totals, approximate } = await searchFor(title, state);
+      expect([state, totals.tracks, approximate]).toEqual([state, 1, false]);
+    }
+  });
+});
+
+describe('forgives', () => {
+  test.each([
+    ['Bohemian Rhapsody', 'vohemian'],
+    ['Bohemian Rhapsody', 'ohemian'],
+    ['Bohemian Rhapsody', 'obhemian'],
+    ['Bohemian Rhapsody', 'bohemain rapsody'],
+    ['Bohemian Rhapsody', 'bohw'],
+    ['Bohemian Rhapsody', 'bohemian rap'],
+    ['Hey Jude', 'hy jude'],
+    ['Love', 'lve'],
+    ['Группа крови', 'група'],
+    ["Sinéad O'Connor", 'oconor'],
+    ['Eagles', 'the eagles'],
+    ['One Metallica', 'one by metallica'],
+    ['Up To', 'upt'],
+  ])('%s as "%s"', async (title, query) => {
+    const { tracks, approximate } = await searchFor(title, query);
+    expect(rowsOf(tracks)).toEqual([0]);
+    expect(approximate).toBe(true);
+  });
+
+  test('a typo that matches another song by chance, after that song', async () => {
+    const catalog = await catalogOf([
+      { title: 'Lead the Way' },
+      { title: 'The Way', artist: 'Lady Ice' },
+    ]);
+    expect(rowsOf(catalog.search('lad the way').tracks)).toEqual([1, 0]);
+  });
+});
+
+describe('does not match', () => {
+  test.each([
+    ['Stoned', 'one'],
+    ['1989', '1999'],
+    ['Bohemian Rhapsody', 'bohemian zebra'],
+    ['バス', 'パス'],
+    ['ข้าว', 'ขาว'],
+    ['दिल', 'दल'],
+    ['÷', '×'],
+    ['Anything', ''],
+    ['Anything', ' \t\0'],
+    ['Anything', '.*'],
+  ])('%s by "%s"', async (title, query) => {
+    const { tracks, groups } = await searchFor(title, query);
+    expect(tracks).toEqual([]);
+    expect(groups).toEqual([]);
+  });
+});
+
+test('reads the first 200 characters of a query', async () => {
+  const title = 'a '.repeat(150);
+  for (const query of [
+    `${title}zebra`,
+    `${'a'.repeat(150).padEnd(200)}zebra`,
+  ]) {
+    expect(rowsOf((await searchFor(title, query)).tracks)).toEqual([0]);
+  }
+});
+
+describe('ranks', () => {
+  test.each([
+    [
+      'by exact name, whole word and start, then by field',
+      'rain',
+      [
+        { title: 'Rain' },
+        { artist: 'Rain' },
+        { album: 'Rain' },
+        { title: 'Purple Rain' },
+        { artist: 'Rain Man' },
+        { album: 'Rain Dogs' },
+        { title: 'Rainbow' },
+        { artist: 'Rainbow' },
+        { album: 'Rainbow' },
+      ],
+    ],
+    [
+      'the plain version first',
+      'layla',
+      [
+        { title: 'Layla', album: 'Studio' },
+        { title: 'Layla - 2011 Remastered Version' },
+        { title: 'Layla', album: 'Live at Leeds', durationMs: 1 },
+        { title: 'Layla (Live)' },
+        { title: 'Layla - Club Remix' },
+      ],
+    ],
+    [
+      'a title with "live" in it as plain',
+      'fore',
+      [{ title: 'Live Forever Now' }, { title: 'Forever (Live)' }],
+    ],
+    [
+      'words in their order first',
+      'love me',
+      [{ title: 'Love Me' }, { title: 'Love Me Do' }, { title: 'Me, My Love' }],
+    ],
+    [
+      'a repeated word by its count',
+      'bye bye bye',
+      [{ title: 'Bye Bye Bye' }, { title: 'Bye' }],
+    ],
+    [
+      'spaces as typed first',
+      'sun flower',
+      [{ title: 'Sun Flower' }, { title: 'Sunflower' }],
+    ],
+    [
+      'no spaces as typed first',
+      'sunflower',
+      [{ title: 'Sunflower' }, { title: 'Sun Flower' }],
+    ],
+    [
+      'the accent that was typed',
+      'pe\u0301che\u0301',
+      [{ title: 'Le Péché originel' }, { title: 'Pêche au' }],
+    ],
+    [
+      'the title track of an album',
+      'ozuna aura',
+      [
+        { title: 'Aura', artist: 'Ozuna, Arthur', album: 'Aura' },
+        { title: 'Ibiza', artist: 'Ozuna', album: 'Aura' },
+      ],
+    ],
+    [
+      'a symbol among words',
+      'sheeran +',
+      [
+        { title: 'The A Team', artist: 'Sheeran', album: '+' },
+        { title: 'Sing', artist: 'Sheeran', album: 'x' },
+      ],
+    ],
+    ['swapped letters first', 'oaky', [{ title: 'Okay' }, { title: 'Oak' }]],
+  ])('%s', async (_, query, rows) => {
+    const inOrder = rows.map((_row, index) => index);
+    const forwards = await catalogOf(rows);
+    const backwards = await catalogOf(rows.toReversed());
+    expect(rowsOf(forwards.search(query).tracks)).toEqual(inOrder);
+    expect(rowsOf(backwards.search(query).tracks)).toEqual(inOrder.reverse());
+  });
+
+  test('the group with the best match first', async () => {
+    const catalog = await catalogOf([
+      { title: 'Killer Queen', artist: 'Queen', album: 'Sheer Heart Attack' },
+    ]);
+    expect(catalog.search('queen').groups[0]).toBe('artists');
+    expect(catalog.search('killer').groups).toEqual(['tracks']);
+    expect(catalog.search('sheer').groups).toEqual(['albums', 'tracks']);
+    expect(catalog.search('sheer', { limit: 0 })).toMatchObject({
+      albums: [],
+      groups: ['albums', 'tracks'],
+      totals: { tracks: 1, artists: 0, albums: 1 },
+    });
+  });
+});
+
+test.each([
+  ['Bohemian Rhapsody', 'rhap boh', '[Boh]emian [Rhap]sody'],
+  ['Don’t Stop', 'dontst', '[Don’t St]op'],
+  ['Sunflower', 'sun fl', '[Sunfl]ower'],
+  ['Cafe\u0301 Noir', 'cafe', '[Cafe\u0301] Noir'],
+  ['Weiße Straße', 'strass', 'Weiße [Straß]e'],
+  ['Die Ärzte', 'aer', 'Die [Är]zte'],
+  ['Ke$ha', 'kes', '[Ke$]ha'],
+  ['Rock & Roll', 'rock n', '[Rock] [&] Roll'],
+  ['Onetime One Stone', 'one', 'Onetime [One] Stone'],
+  ['夜の電車', '電', '夜の[電]車'],
+  ['바다 새', '받', '[바다] 새'],
+  ['🎉 I ❤️ U', '❤', '🎉 I [❤️] U'],
+  ['Bohemian Rhapsody', 'rapsody', 'Bohemian [Rhapsody]'],
+])('highlights %s for "%s"', async (title, query, expected) => {
+  const marked = (await searchFor(title, query))
+    .highlight(title)
+    .reduceRight(
+      (text, { start, end }) =>
+        `${text.slice(0, start)}[${text.slice(start, end)}]${text.slice(end)}`,
+      title,
+    );
+  expect(marked).toBe(expected);
+});
