@@ -105,7 +105,8 @@ test('acceptance 4: adding a queued song again is an up-vote, not a row', async 
 
   await addToQueue(cy, 'Night Drive');
   await expectQueue(everyone, ['Night Drive 1']);
-  await sees(queueRow(cy, 'Night Drive'), 'From Ada · added by Bo');
+  await sees(queueRow(cy, 'Night Drive'), 'From Ada');
+  await sees(queueRow(cy, 'Night Drive'), 'added by Bo');
 });
 
 test.for<Song>(['Heavy Load', 'Night Drive'])(

@@ -39,6 +39,7 @@ export function Button({
   return (
     <PaperButton
       mode="outlined"
+      compact
       accessibilityLabel={label}
       onPress={() => busy || onPress()}
       loading={busy}

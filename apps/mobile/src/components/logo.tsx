@@ -1,11 +1,12 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { box } from '@/theme/cover-art';
 import { MARK } from '@/theme/mark';
 import { usePalette } from '@/theme/use-palette';
 import { Text } from './text';
 
-const CELL = 8;
+/** On a shorter screen the logo shrinks, so that Host and Join need no scrolling. */
+const ROOMY_HEIGHT = 700;
 
 function notePath(isLeftNote: boolean): string {
   return MARK.cells
@@ -17,12 +18,15 @@ function notePath(isLeftNote: boolean): string {
 /** The mark, the name and what the app is for. */
 export function Logo() {
   const palette = usePalette();
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
+  const cell = isRoomy ? 8 : 5;
   return (
-    <View className="items-center gap-2 py-6">
+    <View className={`items-center gap-2 ${isRoomy ? 'py-6' : 'pt-4'}`}>
       <View aria-hidden className="pb-2">
         <Svg
-          width={MARK.width * CELL}
-          height={MARK.height * CELL}
+          width={MARK.width * cell}
+          height={MARK.height * cell}
           viewBox={`0 0 ${MARK.width} ${MARK.height}`}
         >
           <Path d={notePath(true)} fill={palette.primary} />
@@ -32,9 +36,11 @@ export function Logo() {
       <Text role="heading" variant="display" centered>
         Group Music
       </Text>
-      <Text tone="muted" centered className="max-w-72">
-        Everyone’s songs, one speaker, and a vote on what plays next.
-      </Text>
+      {isRoomy && (
+        <Text tone="muted" centered className="max-w-72">
+          Everyone’s songs, one speaker, and a vote on what plays next.
+        </Text>
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { Result } from '@group-music/protocol';
 import { boolean } from 'yup';
 import { storedRecord } from '@/platform/stored-record';
 
-const record = storedRecord({
+const record = storedRecord<boolean>({
   key: 'sharing',
   version: 1,
   schema: boolean().required(),

@@ -10,7 +10,7 @@ const SUN_ROWS = [4, 6, 8, 8, 8, 8, 6, 4];
 /** A sun behind an equaliser, in colours and heights that a name decides. Back layer first. */
 export function coverArt(name: string): { fill: string; path: string }[] {
   const pick = (part: string, choices: number) =>
-    (hash(`${name}:${part}`) >>> 8) % choices;
+    hash(`${name}:${part}`) % choices;
   // From teal through violet to red: the rest turn muddy when darkened.
   const hue = 170 + pick('hue', 200);
   const color = (turn: number, saturation: number, lightness: number) =>

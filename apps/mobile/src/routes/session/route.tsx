@@ -5,6 +5,7 @@ import { Page } from '@/components/page';
 import { SessionHeader } from './components/session-header';
 import { SessionSheets } from './components/session-sheets';
 import { TabBar } from './components/tab-bar';
+import { TabScene } from './components/tab-scene';
 import { TABS } from './tabs';
 
 export function SessionRoute() {
@@ -16,6 +17,7 @@ export function SessionRoute() {
       </View>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         screenOptions={{
           headerShown: false,
           sceneStyle: { backgroundColor: 'transparent' },

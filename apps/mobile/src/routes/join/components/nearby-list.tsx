@@ -11,11 +11,12 @@ import { Spinner } from '@/components/spinner';
 import { sessionSize } from '@/components/wording';
 import { useJoin } from '@/hooks/use-join';
 import { useNearbySessions } from '@/hooks/use-nearby-sessions';
-import { personColor } from '@/theme/person-color';
+import { usePalette } from '@/theme/use-palette';
 
 export function NearbyList() {
   const { sessions, hasLooked } = useNearbySessions();
   const { join, joining, error } = useJoin();
+  const palette = usePalette();
   const joiningAt = joining && formatAddress(joining);
 
   return (
@@ -30,12 +31,7 @@ export function NearbyList() {
           title={session.hostName}
           subtitle={sessionSize(session)}
           onPress={() => join(session.address)}
-          leading={
-            <Avatar
-              name={session.hostName}
-              color={personColor(session.sessionId, [])}
-            />
-          }
+          leading={<Avatar name={session.hostName} color={palette.primary} />}
           accessory={
             <View className="size-11 items-center justify-center rounded-control bg-accent-soft">
               {joiningAt === formatAddress(session.address) ? (
