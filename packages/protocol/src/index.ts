@@ -2,6 +2,7 @@ export * from './address.ts';
 export * from './audio-file.ts';
 export * from './clock.ts';
 export * from './limits.ts';
+export * from './listing.ts';
 export * from './model.ts';
 export * from './profile.ts';
 export * from './result.ts';

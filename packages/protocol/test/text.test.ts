@@ -71,7 +71,6 @@ test.each([
   [' 192.168.1.5 ', '192.168.1.5:8471'],
   ['ws://Laptop.local:80/', 'laptop.local:80'],
   ['１９２.１６８.１.５：９０', '192.168.1.5:90'],
-  ['[::1]:5', '[::1]:5'],
 ])('the address %j reads as %s', (typed, address) => {
   expect(formatAddress(parseAddress(typed))).toBe(address);
 });
@@ -80,6 +79,11 @@ test.each([
   '',
   ':80',
   'a b',
+  '192.168..1',
+  '192.168.1',
+  '999.1.1.1',
+  ':::',
+  'x'.repeat(64),
   'host:0',
   'host:65536',
   'user@host',

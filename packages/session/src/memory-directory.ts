@@ -1,4 +1,5 @@
-import type { SessionDirectory, SessionListing } from './ports/directory.ts';
+import type { SessionListing } from '@group-music/protocol';
+import type { SessionDirectory } from './ports/directory.ts';
 import { createEmitter } from './shared/emitter.ts';
 
 export interface MemoryDirectory extends SessionDirectory {

@@ -1,6 +1,5 @@
 import { listingSchema, readJson } from '@group-music/desktop-link';
-import type { Cancel } from '@group-music/protocol';
-import type { SessionListing } from '@group-music/session';
+import type { Cancel, SessionListing } from '@group-music/protocol';
 import type { WebSocket } from 'ws';
 import type { Mdns } from './mdns.ts';
 

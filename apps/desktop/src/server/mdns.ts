@@ -1,33 +1,23 @@
 import { randomBytes } from 'node:crypto';
-import { isIPv4 } from 'node:net';
-import { listingSchema } from '@group-music/desktop-link';
-import { type Cancel, PROTOCOL_VERSION } from '@group-music/protocol';
-import type { SessionListing } from '@group-music/session';
+import {
+  type Cancel,
+  listingOf,
+  SERVICE_NAME,
+  type SessionListing,
+  txtRecordOf,
+} from '@group-music/protocol';
 import Bonjour from 'bonjour-service';
 
-const SERVICE_TYPE = 'groupmusic';
 const ROUND_MS = 4_000;
 /** A phone that walks away says no goodbye, and its records would last for hours. */
 const FORGET_AFTER_ROUNDS = 4;
 const MAX_SERVICES = 64;
-/** A record must not send a page to this computer's own or link-local services. */
-const NOT_A_NEIGHBOUR = /^(?:0|127|169\.254)\./;
 
 /** Sessions on the local network, in the records that phones publish and read. */
 export interface Mdns {
   publish(listing: SessionListing): Cancel;
   browse(listener: (listings: SessionListing[]) => void): Cancel;
   close(): Promise<void>;
-}
-
-function readListing(service: Bonjour.Service): SessionListing | null {
-  const { txt, addresses = [], referer, port } = service;
-  const hosts = [txt?.ip, ...addresses, referer?.address];
-  const host = hosts
-    .map(String)
-    .find((candidate) => isIPv4(candidate) && !NOT_A_NEIGHBOUR.test(candidate));
-  const listing = { sessionId: txt?.id, address: { host, port } };
-  return listingSchema.isValidSync(listing, { strict: true }) ? listing : null;
 }
 
 export function startMdns(warn: (problem: string) => void): Mdns {
@@ -42,14 +32,14 @@ export function startMdns(warn: (problem: string) => void): Mdns {
   Reflect.get(bonjour, 'server').mdns.on('error', onError);
 
   return {
-    publish({ sessionId, address }) {
+    publish(listing) {
       const name = `group-music-${randomBytes(6).toString('hex')}`;
       const service = bonjour.publish({
         name,
         host: `${name}.local`,
-        type: SERVICE_TYPE,
-        port: address.port,
-        txt: { id: sessionId, v: String(PROTOCOL_VERSION), ip: address.host },
+        type: SERVICE_NAME,
+        port: listing.address.port,
+        txt: txtRecordOf(listing),
         disableIPv6: true,
         probe: false,
       });
@@ -62,7 +52,7 @@ export function startMdns(warn: (problem: string) => void): Mdns {
         listener([...heard.values()].map(({ listing }) => listing));
 
       function hear(service: Bonjour.Service) {
-        const listing = readListing(service);
+        const listing = listingOf(service);
         const hasRoom = heard.has(service.fqdn) || heard.size < MAX_SERVICES;
         if (listing && hasRoom) heard.set(service.fqdn, { listing, age: 0 });
         report();
@@ -70,7 +60,7 @@ export function startMdns(warn: (problem: string) => void): Mdns {
 
       // A browser reports each service once, so each round asks with a new one.
       const ask = () =>
-        bonjour.find({ type: SERVICE_TYPE }, hear).on('down', ({ fqdn }) => {
+        bonjour.find({ type: SERVICE_NAME }, hear).on('down', ({ fqdn }) => {
           heard.delete(fqdn);
           report();
         });

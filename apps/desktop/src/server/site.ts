@@ -24,19 +24,21 @@ const CONTENT_TYPES: Record<string, string> = {
   '.ttf': 'font/ttf',
 };
 
-const CONTENT_SECURITY_POLICY = [
-  "default-src 'self'",
-  // React Native for Web writes its styles at run time.
-  "style-src 'self' 'unsafe-inline'",
-  "img-src 'self' blob: data: https://*.sndcdn.com",
-  // SoundCloud streams from several hosts, and changes them.
-  "media-src 'self' blob: data: https:",
-  // A session can be at any address nearby.
-  "connect-src 'self' blob: data: ws:",
-  "base-uri 'none'",
-  "form-action 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+/** A test's stand-in for SoundCloud streams over plain http, which is otherwise refused. */
+export const contentSecurityPolicy = (hasTestServer: boolean): string =>
+  [
+    "default-src 'self'",
+    // React Native for Web writes its styles at run time.
+    "style-src 'self' 'unsafe-inline'",
+    "img-src 'self' blob: data: https://*.sndcdn.com",
+    // SoundCloud streams from several hosts, and changes them.
+    `media-src 'self' blob: data: https:${hasTestServer ? ' http://127.0.0.1:*' : ''}`,
+    // A session can be at any address nearby.
+    "connect-src 'self' blob: data: ws:",
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');
 
 export async function loadSite(root: string): Promise<Site> {
   const site = new Map<string, SiteFile>();
@@ -83,7 +85,6 @@ export function serveSite(
     response.writeHead(isCached ? 304 : 200, {
       'Cache-Control': 'no-cache',
       'Content-Length': file.bytes.length,
-      'Content-Security-Policy': CONTENT_SECURITY_POLICY,
       'Content-Type': file.type,
       ETag: file.etag,
     });

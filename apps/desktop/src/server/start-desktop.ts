@@ -12,7 +12,12 @@ import type { PortOptions } from './lend-port.ts';
 import { serveLinks } from './links.ts';
 import { startMdns } from './mdns.ts';
 import { bind } from './network.ts';
-import { loadSite, sendText, serveSite } from './site.ts';
+import {
+  contentSecurityPolicy,
+  loadSite,
+  sendText,
+  serveSite,
+} from './site.ts';
 
 const IDLE_CONNECTION_MS = 10_000;
 const MAX_CONNECTIONS = 400;
@@ -56,7 +61,11 @@ export async function startDesktop(
   const loading = attemptAsync(async () =>
     loadSite(await options.findWebRoot()),
   );
+  const policy = contentSecurityPolicy(
+    Boolean(options.env.SOUNDCLOUD_TEST_ORIGIN),
+  );
   server.on('request', async (request, response) => {
+    response.setHeader('Content-Security-Policy', policy);
     response.setHeader('X-Content-Type-Options', 'nosniff');
     response.setHeader('Cross-Origin-Resource-Policy', 'same-origin');
     if (!hasLocalHost(request)) {

@@ -1,7 +1,6 @@
-import { attemptAsync } from '@group-music/protocol';
+import { attemptAsync, SERVICE_NAME } from '@group-music/protocol';
 import { AppState } from 'react-native';
 import { localNetworkModule } from '../../modules/local-network';
-import { SERVICE_NAME } from './directory/service';
 import { onAppStateChange } from './phone-events';
 import type { LocalNetwork } from './ports';
 

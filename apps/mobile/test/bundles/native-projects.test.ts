@@ -1,7 +1,7 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import { join } from 'node:path';
+import { SERVICE_NAME } from '@group-music/protocol';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { SERVICE_NAME } from '../../src/platform/directory/service';
 import { APP, dependencyOf, expo, fromApp, scratchFolder } from './project';
 
 const { AndroidConfig, XML } = fromApp('expo/config-plugins');

@@ -1,10 +1,4 @@
-import type { Address, Cancel } from '@group-music/protocol';
-
-/** Only where a session is. Its name and counts change, so `askSummary` gets them from the host. */
-export interface SessionListing {
-  readonly sessionId: string;
-  readonly address: Address;
-}
+import type { Cancel, SessionListing } from '@group-music/protocol';
 
 /** Publishes and finds sessions nearby. Discovery often fails, so nothing here throws. */
 export interface SessionDirectory {

@@ -2,7 +2,7 @@ import type { OpenLink } from '@group-music/desktop-link';
 import { attempt, type Socket } from '@group-music/protocol';
 import { wrapWebSocket } from '@group-music/websocket';
 
-/** A browser throws at an address such as 999.1.1.1, where a phone just fails to connect. */
+/** A browser throws at an address or port that it won't call, where a phone just fails to connect. */
 export function openWebSocket(url: string): Socket {
   const opened = attempt(() => new WebSocket(url));
   if (opened.ok) return wrapWebSocket(opened.value);

@@ -1,8 +1,13 @@
-import { type Cancel, systemClock } from '@group-music/protocol';
-import type { SessionDirectory, SessionListing } from '@group-music/session';
+import {
+  type Cancel,
+  listingOf,
+  SERVICE_NAME,
+  type SessionListing,
+  systemClock,
+} from '@group-music/protocol';
+import type { SessionDirectory } from '@group-music/session';
 import type Zeroconf from 'react-native-zeroconf';
 import { onForeground, onNetworkChange } from '../phone-events';
-import { listingOf, SERVICE_NAME } from './service';
 
 /** Each listing is asked for its summary, so a noisy neighbour must not add them without end. */
 const MAX_SERVICES = 50;

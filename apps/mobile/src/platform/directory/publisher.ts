@@ -1,9 +1,12 @@
-import type { Cancel } from '@group-music/protocol';
-import type { SessionListing } from '@group-music/session';
+import {
+  type Cancel,
+  SERVICE_NAME,
+  type SessionListing,
+  txtRecordOf,
+} from '@group-music/protocol';
 import { Platform } from 'react-native';
 import type Zeroconf from 'react-native-zeroconf';
 import { onForeground } from '../phone-events';
-import { SERVICE_NAME, txtRecordOf } from './service';
 
 /** Keeps a service's name within the 63 bytes of a DNS label. */
 const ID_CHARACTERS_IN_NAME = 36;

@@ -1,11 +1,10 @@
-import { attemptAsync } from '@group-music/protocol';
+import { attemptAsync, isPeerAddress } from '@group-music/protocol';
 import {
   getIpAddressAsync,
   getNetworkStateAsync,
   NetworkStateType,
 } from 'expo-network';
 import { localNetworkModule } from '../../../modules/local-network';
-import { isPeerAddress } from '../directory/service';
 
 /** Interfaces that guests can reach, best first: this phone's hotspot, then Wi-Fi or a cable. Never mobile data or a VPN. */
 const SHARED_INTERFACES = [

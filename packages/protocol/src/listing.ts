@@ -1,13 +1,20 @@
-import { attempt, idSchema, PROTOCOL_VERSION } from '@group-music/protocol';
-import type { SessionListing } from '@group-music/session';
 import { array, number, object, string } from 'yup';
+import { IPV4 } from './address.ts';
+import { PROTOCOL_VERSION } from './limits.ts';
+import { idSchema } from './profile.ts';
+import { attempt } from './result.ts';
+import type { Address } from './socket.ts';
 
-/** Published as `_groupmusic._tcp`, which app.json repeats for iOS. */
+/** Only where a session is. Its name and counts change, and an mDNS record cannot, so they come from the host. */
+export interface SessionListing {
+  readonly sessionId: string;
+  readonly address: Address;
+}
+
+/** Published as `_groupmusic._tcp`, which the app's app.json repeats for iOS. */
 export const SERVICE_NAME = 'groupmusic';
 
-const OCTET = '(?:25[0-5]|2[0-4]\\d|1\\d\\d|[1-9]?\\d)';
-const IPV4 = new RegExp(`^${OCTET}(?:\\.${OCTET}){3}$`);
-/** Unspecified, loopback, link-local, multicast and reserved. */
+/** Unspecified, loopback, link-local, multicast and reserved: a record must not send a device to those. */
 const NEVER_A_PEER = /^(?:0|127|169\.254|22[4-9]|2[3-5]\d)\./;
 
 export function isPeerAddress(host: string): boolean {
