@@ -8,7 +8,7 @@ import type {
   Socket,
 } from '@group-music/protocol';
 import type { Session, SharedLibrary } from '@group-music/session';
-import type { SoundCloudClient } from '@group-music/soundcloud';
+import type { SoundCloudClient, SoundCloudKey } from '@group-music/soundcloud';
 
 export interface Listener {
   /** Where guests reach this device, best first. Empty while it is on no network. */
@@ -65,11 +65,6 @@ export interface DeviceMusic {
   /** Opens the picker, so call it straight from a press. Cancelling is not a failure. */
   importSongs(kind: ImportKind): Promise<Result<void>>;
   removeImported(assetIds: readonly string[]): Promise<Result<void>>;
-}
-
-export interface SoundCloudKey {
-  readonly clientId: string;
-  readonly clientSecret: string;
 }
 
 export interface SoundCloudAccess {

@@ -6,7 +6,7 @@ import { toast, toastFailure } from './toasts';
 /** Android cannot read back a record over 2 MB, and this many of the longest entries stay under it. */
 export const MAX_SAVED = 500;
 
-interface Saved<Entry> {
+export interface Saved<Entry> {
   /** Newest first. Null until they have been read, and while they cannot be. */
   readonly entries: readonly Entry[] | null;
   readonly keys: ReadonlySet<string>;

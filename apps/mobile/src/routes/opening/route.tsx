@@ -9,6 +9,7 @@ import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
 import { dismissEndMessage, useSessionStore } from '@/stores/session';
 import { NameRow } from './components/name-row';
+import { SoloLinks } from './components/solo-links';
 
 export function OpeningRoute() {
   const router = useRouter();
@@ -48,6 +49,7 @@ export function OpeningRoute() {
           onPress={() => router.push('/join')}
         />
       </Card>
+      <SoloLinks />
     </Screen>
   );
 }

@@ -5,4 +5,5 @@ export const TABS: readonly { name: string; title: string; icon: IconName }[] =
   [
     { name: 'queue', title: 'Queue', icon: 'playlist-music' },
     { name: 'search', title: 'Search', icon: 'magnify' },
+    { name: 'soundcloud', title: 'SoundCloud', icon: 'soundcloud' },
   ];

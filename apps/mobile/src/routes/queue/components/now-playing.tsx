@@ -3,12 +3,12 @@ import { Artwork } from '@/components/artwork';
 import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { PersonLine } from '@/components/person-line';
 import { SectionLabel } from '@/components/section-label';
+import { SoundCloudLink } from '@/components/soundcloud-link';
 import { Text } from '@/components/text';
 import { useSessionView } from '@/stores/session';
-import { credit } from '../credit';
 import { HostControls } from './host-controls';
+import { ItemCredit } from './item-credit';
 import { SongProgress } from './song-progress';
 
 const COVER_SIZE = 104;
@@ -29,7 +29,17 @@ export function NowPlaying() {
     <Card testID="now-playing">
       <View className="flex-row items-center gap-4">
         {item ? (
-          <Artwork song={item.track} uri={artworkUri} size={COVER_SIZE} />
+          <View>
+            <Artwork song={item.track} uri={artworkUri} size={COVER_SIZE} />
+            {item.track.permalinkUrl ? (
+              <View className="absolute right-0 bottom-0">
+                <SoundCloudLink
+                  title={item.track.title}
+                  url={item.track.permalinkUrl}
+                />
+              </View>
+            ) : null}
+          </View>
         ) : (
           <View
             className="items-center justify-center rounded-control border border-border bg-surface"
@@ -46,11 +56,7 @@ export function NowPlaying() {
           <Text variant="small" tone="muted" numberOfLines={item ? 1 : 2}>
             {item?.track.artist ?? idleHint}
           </Text>
-          {item && (
-            <PersonLine deviceId={item.track.ownerDeviceId}>
-              {credit(item)}
-            </PersonLine>
-          )}
+          {item && <ItemCredit item={item} />}
         </View>
       </View>
       <SongProgress durationMs={item ? item.track.durationMs : null} />

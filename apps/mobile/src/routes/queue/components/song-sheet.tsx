@@ -6,7 +6,8 @@ import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { formatDuration } from '@/components/wording';
 import { useHostSession, useSessionView } from '@/stores/session';
-import { credit } from '../credit';
+import { openSoundCloudPage } from '@/stores/soundcloud';
+import { ItemCredit } from './item-credit';
 
 interface Props {
   itemId: string;
@@ -22,6 +23,7 @@ export function SongSheet({ itemId, onClose }: Props) {
   if (!item) return null;
 
   const { track, votes } = item;
+  const { permalinkUrl } = track;
   const ups = [...votes.values()].filter((vote) => vote === 1).length;
   const facts = [
     track.durationMs > 0 && formatDuration(track.durationMs),
@@ -43,11 +45,18 @@ export function SongSheet({ itemId, onClose }: Props) {
             ) : null}
           </View>
         </View>
-        <Text variant="small">{credit(item)}</Text>
+        <ItemCredit item={item} />
         <Text variant="label" tone="muted">
           {facts.filter(Boolean).join(' · ')}
         </Text>
       </Card>
+      {permalinkUrl ? (
+        <Button
+          icon="open-in-new"
+          label="Open on SoundCloud"
+          onPress={() => openSoundCloudPage(permalinkUrl)}
+        />
+      ) : null}
       {host && (
         <Button
           tone="danger"

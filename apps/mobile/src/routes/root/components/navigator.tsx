@@ -19,11 +19,14 @@ export function Navigator() {
         <Stack.Screen name="index" />
         <Stack.Screen name="host" />
         <Stack.Screen name="join" />
+        <Stack.Screen name="solo-soundcloud" />
       </Stack.Protected>
       <Stack.Protected guard={isInSession}>
         <Stack.Screen name="(session)" />
       </Stack.Protected>
       <Stack.Screen name="music" />
+      <Stack.Screen name="favourites" />
+      <Stack.Screen name="bookmarks" />
     </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { useRouter, useSegments } from 'expo-router';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { IconButton } from '@/components/icon-button';
 import { Spinner } from '@/components/spinner';
@@ -9,6 +9,9 @@ import { useHostSession, useSessionView } from '@/stores/session';
 import { showSessionSheet } from '@/stores/session-sheet';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 import { TABS } from '../tabs';
+
+/** Below this width, "SoundCloud" at full size does not fit beside the buttons. */
+const WIDTH_FOR_TITLE = 370;
 
 /** "Reconnecting…" takes the place of the session's name, so no row moves when the network flickers. */
 export function SessionHeader() {
@@ -21,9 +24,12 @@ export function SessionHeader() {
     (view) => view.status === 'reconnecting',
   );
   const name = isHost ? 'You’re hosting' : sessionName(hostName);
+  const tab = TABS.find((each) => segments.includes(each.name));
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < WIDTH_FOR_TITLE;
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className={`flex-row items-center ${isNarrow ? 'gap-1' : 'gap-2'}`}>
       <View className="flex-1">
         <Text
           aria-live="polite"
@@ -34,10 +40,24 @@ export function SessionHeader() {
         >
           {isReconnecting ? 'Reconnecting…' : name}
         </Text>
-        <Text role="heading" variant="title" numberOfLines={1}>
-          {TABS.find((tab) => segments.includes(tab.name))?.title ?? ' '}
+        <Text
+          role="heading"
+          variant={isNarrow ? 'heading' : 'title'}
+          numberOfLines={1}
+        >
+          {tab?.title ?? ' '}
         </Text>
       </View>
+      <IconButton
+        icon="heart-outline"
+        label="Favourites and Bookmarks"
+        tone="outlined"
+        onPress={() =>
+          router.navigate(
+            tab?.name === 'soundcloud' ? '/bookmarks' : '/favourites',
+          )
+        }
+      />
       <IconButton
         icon="folder-music"
         label="Your music"
@@ -48,7 +68,7 @@ export function SessionHeader() {
         role="button"
         aria-label={`Participants: ${people}`}
         onPress={() => showSessionSheet('participants')}
-        className={`h-11 flex-row items-center gap-2 rounded-[22px] border border-border px-3.5 active:opacity-60 ${isReconnecting ? 'bg-warning-soft' : 'bg-surface'}`}
+        className={`h-11 flex-row items-center gap-1.5 rounded-[22px] border border-border px-3 active:opacity-60 ${isReconnecting ? 'bg-warning-soft' : 'bg-surface'}`}
       >
         {isReconnecting ? (
           <Spinner label="Reconnecting" />

@@ -1,0 +1,1 @@
+export { SoundCloudRoute as default } from '@/routes/soundcloud/route';

@@ -1,0 +1,1 @@
+export { BookmarksRoute as default } from '@/routes/saved/route';

@@ -1,0 +1,1 @@
+export { FavouritesRoute as default } from '@/routes/saved/route';

@@ -1,0 +1,1 @@
+export { SoloSoundCloudRoute as default } from '@/routes/soundcloud/route';

@@ -1,0 +1,54 @@
+import type { SoundCloudTrack } from '@group-music/protocol';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { usePreview } from '@/stores/preview';
+import { openSoundCloudPage } from '@/stores/soundcloud';
+import { Artwork } from './artwork';
+import { Icon } from './icon';
+import { Row } from './row';
+import { Text } from './text';
+import { formatDuration } from './wording';
+
+interface Props {
+  track: SoundCloudTrack;
+  actions: ReactNode;
+  /** Without it, a press opens the track's page. */
+  onPress?: () => void;
+}
+
+/** Credits the uploader and SoundCloud, as SoundCloud's terms ask. */
+export function SoundCloudRow({ track, actions, onPress }: Props) {
+  const hasRoom = useHasRoomForCover();
+  const previewStatus = usePreview((preview) =>
+    preview?.urn === track.urn ? preview.status : undefined,
+  );
+  const length = track.durationMs > 0 && formatDuration(track.durationMs);
+  return (
+    <Row
+      testID="soundcloud-row"
+      title={track.title}
+      titleLines={2}
+      subtitle={track.uploader}
+      status={track.streamable ? previewStatus : 'Snippet only'}
+      statusTone={track.streamable ? 'accent' : 'warning'}
+      leading={
+        hasRoom && (
+          <Artwork
+            song={{ title: track.title, album: '' }}
+            uri={track.artworkUrl}
+          />
+        )
+      }
+      actions={<View className="flex-row">{actions}</View>}
+      onPress={onPress ?? (() => openSoundCloudPage(track.permalinkUrl))}
+    >
+      <View className="flex-row items-center gap-1 pt-0.5">
+        <Text variant="caption" numberOfLines={1} className="shrink">
+          {length ? `${length} · SoundCloud` : 'SoundCloud'}
+        </Text>
+        {onPress ? null : <Icon name="open-in-new" color="muted" size={13} />}
+      </View>
+    </Row>
+  );
+}

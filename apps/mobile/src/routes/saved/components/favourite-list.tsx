@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import { AddToQueueButton } from '@/components/add-to-queue-button';
+import { Artwork } from '@/components/artwork';
+import { EmptyState } from '@/components/empty-state';
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/row';
+import { Text } from '@/components/text';
+import { inSentence } from '@/components/wording';
+import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useCatalog } from '@/stores/catalog';
+import { type Favourite, favourites, useFavourites } from '@/stores/favourites';
+import { useSession } from '@/stores/session';
+import { SavedEntries } from './saved-entries';
+
+const DATES = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+
+export function FavouriteList() {
+  return (
+    <SavedEntries
+      list={favourites}
+      saved={useFavourites()}
+      renderRow={(favourite) => <FavouriteRow favourite={favourite} />}
+      empty={
+        <EmptyState
+          icon="heart-outline"
+          message="No favourites yet. In a session, tap the heart beside a song to find it again here."
+        />
+      }
+    />
+  );
+}
+
+interface RowProps {
+  favourite: Favourite;
+}
+
+function FavouriteRow({ favourite }: RowProps) {
+  const { trackTitle: title, artist, album, durationMs } = favourite;
+  const isInSession = useSession() !== null;
+  const hasRoom = useHasRoomForCover();
+  const song = useCatalog().findSong({
+    title,
+    artist,
+    durationMs: durationMs || undefined,
+  });
+  return (
+    <Row
+      testID="favourite-row"
+      title={title}
+      titleLines={2}
+      subtitle={[artist, album].filter(Boolean).join(' · ')}
+      leading={hasRoom && <Artwork song={{ title, album }} />}
+      actions={
+        <View className="flex-row">
+          <IconButton
+            icon="trash-can-outline"
+            label={`Remove ${title}`}
+            onPress={() => favourites.remove(favourite)}
+          />
+          {song && <AddToQueueButton song={song} />}
+        </View>
+      }
+    >
+      <Text variant="caption" className="pt-0.5">
+        From {inSentence(favourite.ownerName)} ·{' '}
+        {DATES.format(favourite.savedAt)}
+      </Text>
+      {isInSession && !song && (
+        <Text variant="caption" tone="warning">
+          Nobody here has this song
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,76 @@
+import type { SoundCloudFailure, SoundCloudTrack } from '@group-music/protocol';
+import type { Player } from '@group-music/session';
+import {
+  describeFailure,
+  SOUNDCLOUD_OFFLINE_MESSAGE,
+} from '@group-music/soundcloud';
+import { create } from 'zustand';
+import { createPlayer } from '@/platform/player';
+import { soundCloud } from '@/platform/soundcloud';
+import { useSessionStore } from './session';
+import { toast } from './toasts';
+
+interface Preview {
+  readonly urn: string;
+  readonly status: 'Loading' | 'Playing' | 'Paused';
+}
+
+/** The one track that this device plays for itself, outside a session. */
+export const usePreview = create<Preview | null>(() => null);
+
+let player: Player | null = null;
+
+export function stopPreview(): void {
+  // Released and not kept, because a session's player needs the lock screen.
+  player?.release();
+  player = null;
+  usePreview.setState(null, true);
+}
+
+function giveUp(failure: SoundCloudFailure): void {
+  stopPreview();
+  const cause = describeFailure(failure);
+  toast(
+    failure === 'notPlayable'
+      ? cause
+      : `${SOUNDCLOUD_OFFLINE_MESSAGE} ${cause}`,
+  );
+}
+
+/** Stops the track if it is the one being previewed, and otherwise starts it. */
+export async function togglePreview(track: SoundCloudTrack): Promise<void> {
+  const { urn } = track;
+  const wasOn = usePreview.getState()?.urn === urn;
+  stopPreview();
+  if (wasOn || useSessionStore.getState().session) return;
+
+  const own = createPlayer();
+  player = own;
+  usePreview.setState({ urn, status: 'Loading' }, true);
+  const stream = await soundCloud.client.streamUrl(urn);
+  if (player !== own) return;
+  if (!stream.ok) return giveUp(stream.error);
+
+  own.subscribe((event) => {
+    if (event.type === 'failed') return giveUp('offline');
+    if (event.type === 'ended') return stopPreview();
+    if (event.positionMs === 0 && !event.isPaused) return;
+    const status = event.isPaused ? 'Paused' : 'Playing';
+    usePreview.setState({ urn, status }, true);
+  });
+  own.start(
+    {
+      id: urn,
+      uri: stream.value,
+      title: track.title,
+      artist: track.uploader,
+      album: 'SoundCloud',
+      artworkUri: track.artworkUrl,
+    },
+    0,
+  );
+}
+
+useSessionStore.subscribe(({ session }) => {
+  if (session && player) stopPreview();
+});
