@@ -40,7 +40,7 @@ export function SoundCloudRow({ track, actions, onPress }: Props) {
           />
         )
       }
-      actions={<View className="flex-row">{actions}</View>}
+      actions={actions}
       onPress={onPress ?? (() => openSoundCloudPage(track.permalinkUrl))}
     >
       <View className="flex-row items-center gap-1 pt-0.5">

@@ -12,7 +12,13 @@ import { useSession } from '@/stores/session';
 import { loadKey, useSoundCloudKey } from '@/stores/soundcloud';
 import { SavedEntries } from './saved-entries';
 
+function useOffersPreview(): boolean {
+  const mayHaveKey = useSoundCloudKey((key) => key.hasKey !== false);
+  return useSession() === null && mayHaveKey;
+}
+
 export function BookmarkList() {
+  const offersPreview = useOffersPreview();
   const saved = useBookmarks();
   const isPreviewOrphaned = usePreview(
     (preview) => preview !== null && !saved.keys.has(preview.urn),
@@ -28,6 +34,11 @@ export function BookmarkList() {
     <SavedEntries
       list={bookmarks}
       saved={saved}
+      hint={
+        offersPreview
+          ? 'Tap a bookmark to preview it, and again to stop.'
+          : undefined
+      }
       renderRow={(bookmark) => <BookmarkRow bookmark={bookmark} />}
       empty={
         <EmptyState
@@ -47,8 +58,7 @@ interface RowProps {
 function BookmarkRow({ bookmark }: RowProps) {
   const { title, streamable, permalinkUrl } = bookmark;
   const isInSession = useSession() !== null;
-  const mayHaveKey = useSoundCloudKey((key) => key.hasKey !== false);
-  const canPreview = streamable && mayHaveKey && !isInSession;
+  const canPreview = useOffersPreview() && streamable;
   return (
     <SoundCloudRow
       track={bookmark}

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { AddToQueueButton } from '@/components/add-to-queue-button';
 import { Artwork } from '@/components/artwork';
 import { EmptyState } from '@/components/empty-state';
@@ -55,14 +54,14 @@ function FavouriteRow({ favourite }: RowProps) {
       subtitle={[artist, album].filter(Boolean).join(' · ')}
       leading={hasRoom && <Artwork song={{ title, album }} />}
       actions={
-        <View className="flex-row">
+        <>
           <IconButton
             icon="trash-can-outline"
             label={`Remove ${title}`}
             onPress={() => favourites.remove(favourite)}
           />
           {song && <AddToQueueButton song={song} />}
-        </View>
+        </>
       }
     >
       <Text variant="caption" className="pt-0.5">

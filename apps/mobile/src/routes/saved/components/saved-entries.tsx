@@ -11,12 +11,14 @@ interface Props<Entry> {
   list: SavedList<Entry>;
   saved: Saved<Entry>;
   empty: ReactElement;
+  /** Shown above the rows. */
+  hint?: string;
   renderRow: (entry: Entry) => ReactElement;
 }
 
 /** A list that cannot be read says so, and never passes for an empty one. */
 export function SavedEntries<Entry>(props: Props<Entry>) {
-  const { list, saved, empty, renderRow } = props;
+  const { list, saved, empty, hint, renderRow } = props;
   if (saved.problem) {
     return (
       <View className="px-4">
@@ -39,6 +41,13 @@ export function SavedEntries<Entry>(props: Props<Entry>) {
       data={saved.entries}
       keyExtractor={list.keyOf}
       ListEmptyComponent={empty}
+      ListHeaderComponent={
+        hint && saved.entries.length > 0 ? (
+          <Text variant="small" tone="muted" className="pb-3">
+            {hint}
+          </Text>
+        ) : null
+      }
       renderItem={({ item }) => (
         <SwipeToRemove
           key={list.keyOf(item)}

@@ -13,7 +13,7 @@ import {
 import { KeySheet } from './key-sheet';
 
 const AS_GUEST =
-  'You search with the host’s key, so you need none of your own.';
+  'If the host has a key, you search with it and need none of your own.';
 const HOW_TO_GET =
   'To get a key, register an app on SoundCloud, which takes a paid Artist Pro account.';
 const HOW_TO_ENTER = CAN_ENTER_KEY
