@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { hostAddress } from './support/crowd.ts';
 import { newPhone, openPhone, serveApp } from './support/harness.ts';
 import {
   addToQueue,
@@ -19,14 +20,6 @@ import {
   songFile,
   startParty,
 } from './support/party.ts';
-
-async function hostAddress(page) {
-  const sheet = await openParticipants(page);
-  await sheet.getByRole('img', { name: /QR code/ }).waitFor();
-  const address = await sheet.getByText(/^[\d.]+:\d+$/).textContent();
-  await button(sheet, 'Close').click();
-  return address;
-}
 
 test('the first launch asks for a name of 1 to 24 characters, which can be changed and is kept', async () => {
   const page = await openPhone((await serveApp()).url);

@@ -54,3 +54,13 @@ export function findBrowser(): string {
   if (installed) return installed;
   throw new Error('Install Chrome or Chromium, or name it in CHROME_PATH.');
 }
+
+export const BROWSER_FLAGS = [
+  '--disable-gpu',
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  '--autoplay-policy=no-user-gesture-required',
+];

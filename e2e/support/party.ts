@@ -100,12 +100,36 @@ export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name }).click();
 }
 
+export function searchBox(page: Page) {
+  return page.getByRole('searchbox', { name: 'Search everyone’s music' });
+}
+
+export function search(page: Page, query: string) {
+  return searchBox(page).fill(query);
+}
+
+/** The titles of the rows of one kind that Search has drawn, from the top. */
+export function rowsOf(page: Page, kind: 'song' | 'artist' | 'album') {
+  return page
+    .getByTestId(`${kind}-row`)
+    .filter({ visible: true })
+    .evaluateAll((rows) =>
+      rows
+        .sort(
+          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
+        )
+        .map((row) => row.querySelector('.font-semibold').textContent),
+    );
+}
+
 /** Adds from Search, and comes back to the Queue. */
 export async function addToQueue(page: Page, ...titles: string[]) {
   await openTab(page, 'Search');
   for (const title of titles) {
+    await search(page, title);
     await button(page, new RegExp(`^Add to queue: ${title}`)).click();
   }
+  await search(page, '');
   await openTab(page, 'Queue');
 }
 

@@ -11,7 +11,7 @@ const LOOKS = {
 } as const;
 
 /** A song from the libraries, whose surest copy is added, or one SoundCloud track. */
-type Props = { song: Song } | { track: Track };
+type Props = ({ song: Song } | { track: Track }) & { onPress?: () => void };
 
 /** Stays pressable once the song is queued, because adding it again is an up-vote. */
 export function AddToQueueButton(props: Props) {
@@ -26,7 +26,10 @@ export function AddToQueueButton(props: Props) {
       icon={look.icon}
       tone={look.tone}
       label={`Add to queue: ${song.copies[0].title}${look.note}`}
-      onPress={add}
+      onPress={() => {
+        add();
+        props.onPress?.();
+      }}
     />
   );
 }

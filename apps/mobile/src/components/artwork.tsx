@@ -1,30 +1,37 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { COVER_SIZE, coverArt } from '@/theme/cover-art';
+import { Path, Svg } from './svg';
 
 interface Props {
   /** The drawn cover comes from the album, or from the title when there is none. */
   song: { readonly album: string; readonly title: string };
   uri?: string | null;
   size?: number;
+  /** For an artist. */
+  isRound?: boolean;
 }
 
 /** The drawn cover stays underneath, so a picture that is slow or broken leaves no hole. */
-export function Artwork({ song, uri, size = 48 }: Props) {
+export function Artwork({ song, uri, size = 48, isRound }: Props) {
+  const corner = size > 64 ? 12 : 8;
   return (
     <View
       aria-hidden
       className="overflow-hidden"
-      style={{ width: size, height: size, borderRadius: size > 64 ? 12 : 8 }}
+      style={{
+        width: size,
+        height: size,
+        borderRadius: isRound ? size / 2 : corner,
+      }}
     >
       <Svg
         width={size}
         height={size}
         viewBox={`0 0 ${COVER_SIZE} ${COVER_SIZE}`}
       >
-        {coverArt(song.album || song.title).map(({ fill, path }) => (
-          <Path key={fill} fill={fill} d={path} />
+        {coverArt(song.album || song.title).map(({ fill, path }, layer) => (
+          <Path key={layer} fill={fill} d={path} />
         ))}
       </Svg>
       {uri ? (

@@ -16,22 +16,18 @@ interface Props
     | 'secureTextEntry'
   > {
   label: string;
-  /** The label is then only spoken, as for a search box. */
-  hidesLabel?: boolean;
   value: string;
   onChangeText: (text: string) => void;
   onSubmit?: () => void;
   error?: string | null;
 }
 
-export function Field({ label, hidesLabel, onSubmit, error, ...input }: Props) {
+export function Field({ label, onSubmit, error, ...input }: Props) {
   return (
     <View className="gap-2">
-      {hidesLabel ? null : (
-        <Text aria-hidden variant="label" tone="muted">
-          {label}
-        </Text>
-      )}
+      <Text aria-hidden variant="label" tone="muted">
+        {label}
+      </Text>
       <TextInput
         mode="outlined"
         accessibilityLabel={label}

@@ -17,7 +17,7 @@ export function GridBackground() {
   }
 
   return (
-    <View aria-hidden className="absolute inset-0 overflow-hidden">
+    <View aria-hidden className="absolute inset-0 items-center overflow-hidden">
       <Svg width={width} height={height}>
         <Path d={lines} fill={palette.grid} />
       </Svg>

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Text } from './text';
+import { Text, type TextTone } from './text';
 
 interface Props {
-  title: string;
-  subtitle?: string;
+  title: ReactNode;
+  /** Two, where the end of a title is what tells its versions apart. */
+  titleLines?: 1 | 2;
+  subtitle?: ReactNode;
   /** A word about a passing state. It shares the subtitle's line, so the row keeps its height. */
   status?: string;
+  statusTone?: TextTone;
   /** More lines, under the subtitle. */
   children?: ReactNode;
   /** Artwork or an avatar. */
@@ -16,32 +19,36 @@ interface Props {
   /** Controls of their own. */
   actions?: ReactNode;
   onPress?: () => void;
+  testID?: string;
 }
 
 /** A song, a person or a session in a list. */
 export function Row({
   title,
+  titleLines = 1,
   subtitle,
   status,
+  statusTone = 'warning',
   children,
   leading,
   accessory,
   actions,
   onPress,
+  testID,
 }: Props) {
   const layout = 'min-h-16 flex-1 flex-row items-center gap-3 py-2.5 pr-1 pl-3';
   const content = (
     <>
       {leading}
       <View className="flex-1">
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={titleLines}>
           {title}
         </Text>
         {subtitle || status ? (
           <Text variant="small" tone="muted" numberOfLines={1}>
             {status ? (
-              <Text variant="small" tone="warning">
-                {status} ·{' '}
+              <Text variant="small" tone={statusTone}>
+                {subtitle ? `${status} · ` : status}
               </Text>
             ) : null}
             {subtitle}
@@ -54,7 +61,10 @@ export function Row({
   );
 
   return (
-    <View className="flex-row items-center gap-1 rounded-card border border-border bg-card pr-2">
+    <View
+      testID={testID}
+      className="flex-row items-center gap-1 rounded-card border border-border bg-card pr-2"
+    >
       {onPress ? (
         <Pressable
           role="button"

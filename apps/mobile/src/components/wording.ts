@@ -1,8 +1,16 @@
 import type { SessionSummary } from '@group-music/protocol';
 
+// One for all: `toLocaleString` makes a new one at each call, which is slow enough to be felt in a list.
+const NUMBERS = new Intl.NumberFormat('en-US');
+
+/** "1,204". */
+export function formatNumber(amount: number): string {
+  return NUMBERS.format(amount);
+}
+
 /** "1 song", "1,204 songs". */
 export function count(amount: number, one: string, many = `${one}s`): string {
-  return `${amount.toLocaleString('en-US')} ${amount === 1 ? one : many}`;
+  return `${formatNumber(amount)} ${amount === 1 ? one : many}`;
 }
 
 /** "3:07", or "1:03:07" from an hour up. */
@@ -19,9 +27,14 @@ export function formatDuration(ms: number): string {
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
 
+/** Keeps a finished sentence left to right, even when it opens with a right-to-left name. */
+export function asEnglish(sentence: string): string {
+  return RIGHT_TO_LEFT.test(sentence) ? `\u200e${sentence}` : sentence;
+}
+
 /** Wraps a name for use in an English sentence, which a right-to-left name would otherwise reorder. */
 export function inSentence(name: string): string {
-  return RIGHT_TO_LEFT.test(name) ? `\u200e\u2068${name}\u2069` : name;
+  return RIGHT_TO_LEFT.test(name) ? asEnglish(`\u2068${name}\u2069`) : name;
 }
 
 /** "Ada’s session". */

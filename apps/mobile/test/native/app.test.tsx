@@ -122,6 +122,30 @@ test("hosts, plays a guest's file, and leaves nothing behind", async () => {
   });
 });
 
+test("searches a guest's library, opens the artist and album, adds a song, and comes back to the search", async () => {
+  const ben = await hostWithBen(['One', 'Two']);
+  // The double's song never moves on, which in time would count as a stall.
+  await press('Pause');
+  await fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
+  await sees('Ben’s library');
+  const box = () => screen.getByLabelText('Search everyone’s music');
+  await fireEvent.changeText(box(), 'bens');
+  await sees('Tracks (2)');
+  await press(/^The Bens/);
+  await sees('2 songs · 1 album');
+  await press(/^Live/);
+  await sees('Album');
+  await press(/^Add to queue: Two/);
+  await until(() => expect(ben.view().queue).toMatchObject([{ score: 1 }]));
+  await sees(/^Queued \+1/);
+
+  await press('Back');
+  await sees('Artist');
+  await press('Back');
+  await until(() => expect(box().props.value).toBe('bens'));
+  await leaveBy('End session');
+});
+
 test.each([
   ['running', () => {}],
   ['stopped', timers.stop],

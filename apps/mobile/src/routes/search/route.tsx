@@ -1,51 +1,57 @@
-import { LIMITS } from '@group-music/protocol';
-import { useRouter } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
-import { Field } from '@/components/field';
-import { List } from '@/components/list';
-import { useSongFilter } from '@/hooks/use-song-filter';
-import { SongRow } from './components/song-row';
+import { SearchField } from '@/components/search-field';
+import {
+  rememberQuery,
+  setQuery,
+  useSearch,
+  visitLibrary,
+} from '@/stores/search';
+import { ArrivingNote } from './components/arriving-note';
+import { Layer } from './components/layer';
+import { Libraries } from './components/libraries';
+import { OwnerChips } from './components/owner-chips';
+import { Results } from './components/results';
+
+/** A browser would move the focus to a pressed button, and so put the keyboard away. */
+const KEEPS_KEYBOARD = {
+  onMouseDown: (event: { preventDefault(): void }) => event.preventDefault(),
+};
+
+function endVisit() {
+  visitLibrary(undefined);
+}
 
 export function SearchRoute() {
-  const router = useRouter();
-  const { query, setQuery, songs, hasSongs } = useSongFilter();
+  const query = useSearch((state) => state.query);
+  const ownerId = useSearch((state) => state.ownerId);
+  const searched = useSearch((state) => state.searched);
+  const isSearching = query.trim() !== '';
+  useFocusEffect(endVisit);
+
   return (
     <View className="flex-1">
-      <View className="px-4 pb-3">
-        <Field
+      <View className="px-4 pb-2">
+        <SearchField
           label="Search everyone’s music"
-          hidesLabel
           placeholder="Song, artist or album"
-          inputMode="search"
-          enterKeyHint="search"
-          maxLength={LIMITS.queryLength}
           value={query}
           onChangeText={setQuery}
+          onSubmit={rememberQuery}
         />
       </View>
-      <List
-        data={songs}
-        keyExtractor={(track) => track.id}
-        renderItem={({ item }) => <SongRow track={item} />}
-        ListEmptyComponent={
-          hasSongs ? (
-            <EmptyState
-              icon="magnify"
-              message="Nobody here has that. Try fewer words."
-            />
-          ) : (
-            <EmptyState icon="music-off" message="Nobody shares any songs yet.">
-              <Button
-                tone="primary"
-                label="Add your music"
-                onPress={() => router.push('/music')}
-              />
-            </EmptyState>
-          )
-        }
-      />
+      <View className="flex-1" {...KEEPS_KEYBOARD}>
+        <OwnerChips ownerId={ownerId} />
+        <ArrivingNote ownerId={ownerId} />
+        <View className="flex-1">
+          <Layer isShown={!isSearching}>
+            <Libraries ownerId={ownerId} />
+          </Layer>
+          <Layer isShown={isSearching}>
+            {searched ? <Results query={searched} ownerId={ownerId} /> : null}
+          </Layer>
+        </View>
+      </View>
     </View>
   );
 }

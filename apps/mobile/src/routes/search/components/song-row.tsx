@@ -1,33 +1,67 @@
-import type { Track } from '@group-music/protocol';
+import type { Song } from '@group-music/search';
+import { View } from 'react-native';
 import { AddToQueueButton } from '@/components/add-to-queue-button';
 import { Artwork } from '@/components/artwork';
-import { PersonLine } from '@/components/person-line';
+import { FavouriteButton } from '@/components/favourite-button';
 import { Row } from '@/components/row';
-import { inSentence } from '@/components/wording';
+import { Text } from '@/components/text';
+import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { usePeople } from '@/hooks/use-people';
+import { rememberQuery } from '@/stores/search';
 import { useSessionView } from '@/stores/session';
+import { type Standing, standingOf } from '@/stores/song-standing';
+import { dotted, type Highlight, marked } from './marked';
+import { OwnerLine } from './owner-line';
 
-interface Props {
-  track: Track;
+function statusOf(standing: Standing): string | undefined {
+  if (standing === 'available') return undefined;
+  if (standing === 'away') return 'Owner away';
+  if (standing === 'playing') return 'Playing';
+  const sign = standing < 0 ? '−' : '+';
+  return `Queued ${standing === 0 ? '' : sign}${Math.abs(standing)}`;
 }
 
-export function SongRow({ track }: Props) {
-  const ownerName = useSessionView(
-    (view) =>
-      view.participants.find(({ deviceId }) => deviceId === track.ownerDeviceId)
-        ?.name,
+interface Props {
+  song: Song;
+  isOnAlbumPage?: boolean;
+  highlight?: Highlight;
+}
+
+export function SongRow({ song, isOnAlbumPage, highlight }: Props) {
+  const [track] = song.copies;
+  const standing = useSessionView((view) => standingOf(view, song));
+  const people = usePeople();
+  const owners = song.copies.flatMap(({ ownerDeviceId }) =>
+    people.filter(({ deviceId }) => deviceId === ownerDeviceId),
   );
+  const hasRoom = useHasRoomForCover();
+  const credit = dotted(track.artist, isOnAlbumPage ? '' : track.album);
+
   return (
     <Row
-      title={track.title}
-      subtitle={track.artist}
-      leading={<Artwork song={track} />}
-      actions={<AddToQueueButton track={track} />}
+      testID="song-row"
+      title={marked(track.title, highlight)}
+      titleLines={2}
+      subtitle={marked(credit || 'Unknown artist', highlight)}
+      status={statusOf(standing)}
+      statusTone={standing === 'away' ? 'warning' : 'accent'}
+      leading={
+        isOnAlbumPage ? (
+          <Text variant="figure" tone="muted" centered className="min-w-5">
+            {track.trackNumber || '–'}
+          </Text>
+        ) : (
+          hasRoom && <Artwork song={track} />
+        )
+      }
+      actions={
+        <View className="flex-row">
+          <FavouriteButton track={track} ownerName={owners[0]?.name ?? ''} />
+          <AddToQueueButton song={song} onPress={rememberQuery} />
+        </View>
+      }
     >
-      {ownerName ? (
-        <PersonLine deviceId={track.ownerDeviceId}>
-          {`From ${inSentence(ownerName)}`}
-        </PersonLine>
-      ) : null}
+      <OwnerLine owners={owners} durationMs={track.durationMs} />
     </Row>
   );
 }

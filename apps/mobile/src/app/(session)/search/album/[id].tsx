@@ -1,0 +1,1 @@
+export { AlbumRoute as default } from '@/routes/search/album/route';

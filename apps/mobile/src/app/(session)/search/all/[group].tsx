@@ -1,0 +1,1 @@
+export { AllMatchesRoute as default } from '@/routes/search/all-matches/route';

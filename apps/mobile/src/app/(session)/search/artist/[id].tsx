@@ -1,0 +1,1 @@
+export { ArtistRoute as default } from '@/routes/search/artist/route';

@@ -1,0 +1,28 @@
+import type { Participant } from '@group-music/protocol';
+import { useIndexedIds } from '@/stores/catalog';
+import { useSession, useSessionView } from '@/stores/session';
+import { personColor } from '@/theme/person-color';
+
+export interface Person extends Participant {
+  readonly color: string;
+  readonly isSelf: boolean;
+  /** They share songs that cannot be searched yet. */
+  readonly isArriving: boolean;
+}
+
+/** The participants, host first, with what Search shows of them. */
+export function usePeople(): readonly Person[] {
+  const participants = useSessionView((view) => view.participants);
+  const selfId = useSession()?.selfId;
+  const indexedIds = useIndexedIds();
+  return participants.map((person) => ({
+    ...person,
+    color: personColor(person.deviceId, participants),
+    isSelf: person.deviceId === selfId,
+    isArriving: person.trackCount > 0 && !indexedIds.has(person.deviceId),
+  }));
+}
+
+export function totalTracks(people: readonly Participant[]): number {
+  return people.reduce((total, { trackCount }) => total + trackCount, 0);
+}

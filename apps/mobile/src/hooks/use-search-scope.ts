@@ -1,0 +1,17 @@
+import { useIsFocused } from 'expo-router';
+import { useCatalog } from '@/stores/catalog';
+import { useSearch } from '@/stores/search';
+import { useHeld } from './use-held';
+
+/**
+ * What a page under Search draws from: the catalogue, and the one owner that it is narrowed to, if any.
+ * A page that is out of sight keeps what it had, and catches up once when it returns.
+ */
+export function useSearchScope() {
+  const isCovered = !useIsFocused();
+  const ownerId = useSearch((state) => state.visitedId ?? state.ownerId);
+  return {
+    catalog: useHeld(useCatalog(), isCovered),
+    ownerId: useHeld(ownerId, isCovered),
+  };
+}

@@ -1,0 +1,68 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { count } from '@/components/wording';
+import { useSearchScope } from '@/hooks/use-search-scope';
+import { EntryList } from '../components/entry-list';
+import { InnerPage } from '../components/inner-page';
+import { dotted } from '../components/marked';
+import { NothingHere } from '../components/nothing-here';
+import { PageTitle } from '../components/page-title';
+import {
+  albumEntry,
+  section,
+  showAll,
+  songEntry,
+  titleWithTotal,
+} from '../entries';
+
+/** Any more would push the songs off the screen. */
+const FIRST_ALBUMS = 3;
+
+export function ArtistRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { catalog, ownerId } = useSearchScope();
+  const [showsAllAlbums, setShowsAllAlbums] = useState(false);
+
+  const name = (catalog.artist(id, ownerId) ?? catalog.artist(id))?.name;
+  const albums = catalog.artistAlbums(id, ownerId);
+  const everySong = catalog.artistTracks(id, ownerId);
+  const guestSpots = catalog.guestSpots(id, ownerId);
+  const guestIds = new Set(guestSpots.map((song) => song.id));
+  const songs = everySong.filter((song) => !guestIds.has(song.id));
+  const isCut = !showsAllAlbums && albums.length > FIRST_ALBUMS;
+
+  const entries = [
+    ...section(
+      titleWithTotal('Albums', albums.length),
+      (isCut ? albums.slice(0, FIRST_ALBUMS) : albums).map(albumEntry),
+      isCut ? showAll('albums', () => setShowsAllAlbums(true)) : undefined,
+    ),
+    ...section(titleWithTotal('Songs', songs.length), songs.map(songEntry)),
+    ...section(
+      titleWithTotal('Guest spots', guestSpots.length),
+      guestSpots.map(songEntry),
+    ),
+  ];
+  const details = dotted(
+    count(everySong.length, 'song'),
+    albums.length > 0 ? count(albums.length, 'album') : '',
+  );
+
+  return (
+    <InnerPage
+      ownerId={ownerId}
+      countSongs={(owner) => catalog.artist(id, owner)?.songCount ?? 0}
+    >
+      <EntryList
+        subject={ownerId}
+        entries={entries}
+        header={
+          name ? (
+            <PageTitle kind="Artist" name={name} details={details} />
+          ) : null
+        }
+        empty={<NothingHere what="This artist is not" ownerId={ownerId} />}
+      />
+    </InnerPage>
+  );
+}

@@ -1,0 +1,63 @@
+import type { Album, Artist } from '@group-music/search';
+import { Artwork } from '@/components/artwork';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/row';
+import { count } from '@/components/wording';
+import { useOpenPage } from '@/hooks/use-open-page';
+import { dotted, type Highlight, marked } from './marked';
+
+export const OPENS_PAGE = <Icon name="chevron-right" color="muted" />;
+
+interface ArtistProps {
+  artist: Artist;
+  highlight?: Highlight;
+}
+
+export function ArtistRow({ artist, highlight }: ArtistProps) {
+  const { id, name, songCount } = artist;
+  const openPage = useOpenPage();
+  return (
+    <Row
+      testID="artist-row"
+      title={marked(name, highlight)}
+      subtitle={count(songCount, 'song')}
+      leading={<Artwork song={{ album: name, title: '' }} isRound />}
+      accessory={OPENS_PAGE}
+      onPress={() =>
+        openPage({ pathname: '/search/artist/[id]', params: { id } })
+      }
+    />
+  );
+}
+
+interface AlbumProps {
+  album: Album;
+  highlight?: Highlight;
+}
+
+export function AlbumRow({ album, highlight }: AlbumProps) {
+  const { id, name, artist, songCount } = album;
+  const openPage = useOpenPage();
+  const songs = count(songCount, 'song');
+  return (
+    <Row
+      testID="album-row"
+      title={marked(name, highlight)}
+      titleLines={2}
+      subtitle={
+        artist ? (
+          <>
+            {marked(dotted(artist), highlight)} · {songs}
+          </>
+        ) : (
+          songs
+        )
+      }
+      leading={<Artwork song={{ album: name, title: '' }} />}
+      accessory={OPENS_PAGE}
+      onPress={() =>
+        openPage({ pathname: '/search/album/[id]', params: { id } })
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { List } from '@/components/list';
+import type { Entry } from '../entries';
+import { EntryRow } from './entry-row';
+import type { Highlight } from './marked';
+
+interface Props {
+  entries: readonly Entry[];
+  /** What the list is about. It returns to the top when this changes, and stays put when only its rows do. */
+  subject: string | undefined;
+  highlight?: Highlight;
+  header?: ReactElement | null;
+  empty: ReactElement;
+  onEndReached?: () => void;
+  /** The entry that is at the top at first. */
+  startAt?: number;
+}
+
+const kindOf = (entry: Entry) => entry.kind;
+
+export function EntryList({
+  entries,
+  subject,
+  highlight,
+  header,
+  empty,
+  onEndReached,
+  startAt,
+}: Props) {
+  const list = useRef<FlashListRef<Entry>>(null);
+  const shownSubject = useRef(subject);
+  useEffect(() => {
+    if (shownSubject.current === subject) return;
+    shownSubject.current = subject;
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop();
+  }, [subject]);
+
+  return (
+    <List
+      ref={list}
+      data={entries}
+      initialScrollIndex={startAt}
+      getItemType={kindOf}
+      renderItem={({ item }) => <EntryRow entry={item} highlight={highlight} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import type { Entry } from '../entries';
+import { AlbumRow, ArtistRow } from './collection-rows';
+import { HeadingRow } from './heading-row';
+import { EveryoneRow, LibraryRow } from './library-rows';
+import type { Highlight } from './marked';
+import { RecentSearches } from './recent-searches';
+import { SongRow } from './song-row';
+
+interface Props {
+  entry: Entry;
+  highlight?: Highlight;
+}
+
+export function EntryRow({ entry, highlight }: Props) {
+  switch (entry.kind) {
+    case 'heading':
+      return <HeadingRow title={entry.title} action={entry.action} />;
+    case 'song':
+      return (
+        <SongRow
+          song={entry.song}
+          isOnAlbumPage={entry.isOnAlbumPage}
+          highlight={highlight}
+        />
+      );
+    case 'artist':
+      return <ArtistRow artist={entry.artist} highlight={highlight} />;
+    case 'album':
+      return <AlbumRow album={entry.album} highlight={highlight} />;
+    case 'library':
+      return <LibraryRow person={entry.person} />;
+    case 'everyone':
+      return <EveryoneRow trackCount={entry.trackCount} />;
+    case 'recent':
+      return <RecentSearches queries={entry.queries} />;
+  }
+}

@@ -1,0 +1,28 @@
+import { Pressable, View } from 'react-native';
+import { SectionLabel } from '@/components/section-label';
+import { Text } from '@/components/text';
+import type { Heading } from '../entries';
+
+type Props = Omit<Heading, 'kind'>;
+
+export function HeadingRow({ title, action }: Props) {
+  return (
+    <View
+      className={`flex-row items-center justify-between ${action ? '-mb-2' : 'pt-3'}`}
+    >
+      <SectionLabel>{title}</SectionLabel>
+      {action && (
+        <Pressable
+          role="button"
+          aria-label={action.label}
+          onPress={action.onPress}
+          className="min-h-11 justify-center pl-6 active:opacity-60"
+        >
+          <Text variant="control" tone="accent">
+            {action.text}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/icon-button';
+import { useGoBack } from '@/hooks/use-go-back';
+import { ArrivingNote } from './arriving-note';
+import { OwnerChips } from './owner-chips';
+
+interface Props extends ComponentProps<typeof OwnerChips> {
+  children: ReactNode;
+}
+
+/** A page beyond the search box: Back and the filter, above its list. */
+export function InnerPage({ children, ...filter }: Props) {
+  const goBack = useGoBack();
+  return (
+    <View className="flex-1">
+      <View className="flex-row pl-4">
+        <IconButton
+          icon="arrow-left"
+          label="Back"
+          tone="outlined"
+          onPress={goBack}
+        />
+        <View className="ml-1 flex-1">
+          <OwnerChips {...filter} />
+        </View>
+      </View>
+      <ArrivingNote ownerId={filter.ownerId} />
+      {children}
+    </View>
+  );
+}

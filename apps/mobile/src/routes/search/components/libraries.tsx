@@ -1,0 +1,71 @@
+import { useRouter } from 'expo-router';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { totalTracks, usePeople } from '@/hooks/use-people';
+import { useCatalog } from '@/stores/catalog';
+import { forgetRecent, useSearch } from '@/stores/search';
+import { useSession, useSessionView } from '@/stores/session';
+import { type Entry, section, songEntry } from '../entries';
+import { pickSongs } from '../picks';
+import { EntryList } from './entry-list';
+import { NothingHere } from './nothing-here';
+
+const CLEAR_RECENT = {
+  text: 'Clear',
+  label: 'Clear recent searches',
+  onPress: forgetRecent,
+};
+
+interface Props {
+  ownerId: string | undefined;
+}
+
+/** What Search shows before anything is typed. */
+export function Libraries({ ownerId }: Props) {
+  const router = useRouter();
+  const catalog = useCatalog();
+  const sessionId = useSession()?.id ?? '';
+  const libraries = useSessionView((view) => view.libraries);
+  const queries = useSearch((state) => state.recent);
+  const owners = usePeople().filter(
+    ({ deviceId, trackCount }) =>
+      trackCount > 0 && deviceId === (ownerId ?? deviceId),
+  );
+
+  const shelves = owners.map((person): Entry => ({ kind: 'library', person }));
+  const everyone: Entry[] =
+    owners.length > 1
+      ? [{ kind: 'everyone', trackCount: totalTracks(owners) }]
+      : [];
+  const recent: Entry[] = queries.length ? [{ kind: 'recent', queries }] : [];
+  const picks = pickSongs(
+    catalog,
+    owners.map(({ deviceId }) => libraries.get(deviceId) ?? []),
+    sessionId,
+  );
+  const entries = [
+    ...section('Recent searches', recent, CLEAR_RECENT),
+    ...section('Libraries', [...everyone, ...shelves]),
+    ...section('Lucky dip', picks.map(songEntry)),
+  ];
+
+  return (
+    <EntryList
+      subject={ownerId}
+      entries={owners.length > 0 ? entries : []}
+      empty={
+        ownerId ? (
+          <NothingHere what="No shared songs" ownerId={ownerId} />
+        ) : (
+          <EmptyState icon="music-off" message="Nobody shares any songs yet.">
+            <Button
+              tone="primary"
+              label="Add your music"
+              onPress={() => router.push('/music')}
+            />
+          </EmptyState>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Spinner } from '@/components/spinner';
+import { useSearchScope } from '@/hooks/use-search-scope';
+import { EntryList } from '../components/entry-list';
+import { InnerPage } from '../components/inner-page';
+import { NothingHere } from '../components/nothing-here';
+import { LetterJump } from './letter-jump';
+import { ShelfSwitch } from './shelf-switch';
+import { SHELVES, type Shelf } from './shelves';
+import { useShelfEntries } from './use-shelf-entries';
+
+interface Jump {
+  readonly count: number;
+  readonly index?: number;
+}
+
+export function LibraryRoute() {
+  const { catalog, ownerId } = useSearchScope();
+  const [shelf, setShelf] = useState<Shelf>(SHELVES[0]);
+  const entries = useShelfEntries(shelf, catalog, ownerId);
+  const [jump, setJump] = useState<Jump>({ count: 0 });
+  if (!entries && jump.count > 0) setJump({ count: 0 });
+
+  return (
+    <InnerPage ownerId={ownerId}>
+      <View className="flex-row items-center gap-2 px-4 py-1">
+        <ShelfSwitch chosen={shelf} onChoose={setShelf} />
+        <LetterJump
+          entries={entries ?? []}
+          onJump={(index) => setJump({ count: jump.count + 1, index })}
+        />
+      </View>
+      {entries ? (
+        <EntryList
+          // A list that starts at a far row draws a screenful. One that scrolls there draws hundreds.
+          key={jump.count}
+          startAt={jump.index}
+          subject={ownerId}
+          entries={entries}
+          empty={<NothingHere what={shelf.none} ownerId={ownerId} />}
+        />
+      ) : (
+        <View className="p-8">
+          <Spinner label="Sorting" />
+        </View>
+      )}
+    </InnerPage>
+  );
+}

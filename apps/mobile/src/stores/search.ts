@@ -1,0 +1,64 @@
+import { create } from 'zustand';
+import { useSessionStore } from './session';
+
+const RECENT_SEARCHES = 6;
+
+interface SearchState {
+  readonly query: string;
+  /** The last query that was not blank. Its rows stay drawn, out of sight, for the next search to fill in. */
+  readonly searched: string;
+  /** The chosen chip. Undefined is everyone. */
+  readonly ownerId: string | undefined;
+  /** Whose library was opened from the list. It narrows the pages beyond, and leaves the chip as it was for the way back. */
+  readonly visitedId: string | undefined;
+  /** Newest first. */
+  readonly recent: readonly string[];
+}
+
+const FRESH: SearchState = {
+  query: '',
+  searched: '',
+  ownerId: undefined,
+  visitedId: undefined,
+  recent: [],
+};
+
+export const useSearch = create<SearchState>(() => FRESH);
+
+export function setQuery(query: string): void {
+  useSearch.setState(query.trim() ? { query, searched: query } : { query });
+}
+
+export function filterBy(ownerId: string | undefined): void {
+  useSearch.setState({ ownerId, visitedId: undefined });
+}
+
+export function visitLibrary(visitedId: string | undefined): void {
+  useSearch.setState({ visitedId });
+}
+
+/** Call when a search has led somewhere. It replaces the searches that were only its beginning. */
+export function rememberQuery(): void {
+  const { query, recent } = useSearch.getState();
+  const latest = query.trim();
+  if (!latest) return;
+  const others = recent.filter(
+    (earlier) => !latest.toLowerCase().startsWith(earlier.toLowerCase()),
+  );
+  useSearch.setState({ recent: [latest, ...others].slice(0, RECENT_SEARCHES) });
+}
+
+export function forgetRecent(): void {
+  useSearch.setState({ recent: [] });
+}
+
+useSessionStore.subscribe(({ session, view }, before) => {
+  if (session !== before.session) return useSearch.setState(FRESH);
+  if (view.participants === before.view.participants) return;
+  const ifPresent = (id: string | undefined) =>
+    view.participants.find(({ deviceId }) => deviceId === id)?.deviceId;
+  useSearch.setState(({ ownerId, visitedId }) => ({
+    ownerId: ifPresent(ownerId),
+    visitedId: ifPresent(visitedId),
+  }));
+});

@@ -1,0 +1,243 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { hostAddress, joinWithLibrary } from './support/crowd.ts';
+import {
+  button,
+  holdPlayback,
+  leave,
+  openTab,
+  rowsOf,
+  search,
+  searchBox,
+  sees,
+  startParty,
+} from './support/party.ts';
+
+const onAlbum = (title, discNumber, trackNumber) => ({
+  title,
+  artist: 'The Harbour Lights',
+  album: 'Low Tide',
+  discNumber,
+  trackNumber,
+});
+const BO = [
+  onAlbum('Anchor', 2, 1),
+  onAlbum('Breakwater', 1, 2),
+  onAlbum('Café Marée', 1, 1),
+  { title: 'Gulls', artist: 'Mira feat. The Harbour Lights', album: 'Wings' },
+  { title: 'Voice memo' },
+];
+const CY = [
+  onAlbum('Café Marée', 1, 1),
+  { title: 'Harbour Wall', artist: 'Zed', album: 'Stone' },
+];
+/** Ten songs, by ten artists, for each letter. */
+const MANY = Array.from({ length: 260 }, (_, row) => ({
+  title: `Tune ${row}`,
+  artist: `${String.fromCharCode(65 + (row % 26))}ux ${row}`,
+  album: 'Mixed',
+}));
+
+/** Ada hosts with Search open and a song on pause, so that what is added stays queued. */
+async function searchParty(libraries) {
+  const [ada] = await startParty({ name: 'Ada', songs: ['Long Haul'] });
+  await holdPlayback(ada, 'Long Haul');
+  const address = await hostAddress(ada);
+  async function invite(name, songs) {
+    const guest = await joinWithLibrary(address, name, songs);
+    onTestFinished(() => guest.session.close());
+    await chip(ada, name, songs.length).waitFor();
+    await ada.getByText(/still arriving/).waitFor({ state: 'hidden' });
+    return guest;
+  }
+  await openTab(ada, 'Search');
+  const guests = [];
+  for (const [name, songs] of Object.entries(libraries)) {
+    guests.push(await invite(name, songs));
+  }
+  return { ada, guests, invite };
+}
+
+const chip = (page, name, songs = '\\d+') =>
+  button(page, new RegExp(`^Only ${name}, ${songs} song`));
+const shown = (page, testId) =>
+  page.getByTestId(testId).filter({ visible: true });
+const row = (page, kind, text) =>
+  shown(page, `${kind}-row`).filter({ hasText: text });
+const expectRows = (page, kind, titles) =>
+  expect.poll(() => rowsOf(page, kind)).toEqual(titles);
+const expectHeadings = (page, titles) =>
+  expect
+    .poll(() => page.getByRole('heading', { level: 2 }).allTextContents())
+    .toEqual(titles);
+const topOf = async (locator) => (await locator.boundingBox()).y;
+
+async function scrollUntil(page, locator) {
+  await page.mouse.move(190, 320);
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 2000);
+      return locator.count();
+    })
+    .toBe(1);
+}
+
+test('results are grouped, best group first, with the matched letters lit and near misses named', async () => {
+  const { ada } = await searchParty({ Bo: BO, Cy: CY });
+  await search(ada, 'the harbour lights');
+  await expectHeadings(ada, ['Artists (1)', 'Tracks (4)', 'Albums (1)']);
+
+  await search(ada, 'cafe mar');
+  await expectHeadings(ada, ['Tracks (1)']);
+  expect(await shown(ada, 'match').allTextContents()).toEqual(['Café', 'Mar']);
+  expect(await row(ada, 'song', 'Café').textContent()).toMatch(/3:07BoCy/);
+
+  await search(ada, 'braekwater');
+  await sees(ada, 'No exact match');
+  await expectRows(ada, 'song', ['Breakwater']);
+});
+
+test('adding keeps the keyboard and the list, and a row shows what became of its song', async () => {
+  const { ada, guests } = await searchParty({ Bo: BO, Cy: CY });
+  await search(ada, 'cafe');
+  const cafe = row(ada, 'song', 'Café');
+  const top = await topOf(cafe);
+  await button(cafe, /^Add to queue/).click();
+  await sees(cafe, 'Queued 0');
+  await expect.poll(() => guests[1].session.view().queue).toHaveLength(1);
+  await button(cafe, /^Add to queue/).click();
+  await sees(cafe, 'Queued +1');
+  await button(cafe, /^Favourite/).click();
+  await cafe.getByRole('button', { pressed: true }).waitFor();
+  expect(await topOf(cafe)).toBe(top);
+  expect(await searchBox(ada).evaluate((box) => box.matches(':focus'))).toBe(
+    true,
+  );
+
+  await search(ada, 'long haul');
+  await sees(row(ada, 'song', 'Long Haul'), 'Playing');
+
+  await search(ada, 'harbour wall');
+  guests[1].fallAsleep();
+  const wall = row(ada, 'song', 'Harbour Wall');
+  await wall.getByText('Owner away').waitFor({ timeout: 40_000 });
+  await button(wall, /^Add to queue/).click();
+  await sees(ada, 'That song’s owner is away');
+  expect(guests[0].session.view().queue).toHaveLength(1);
+});
+
+test('the filter holds through artist and album pages, and both kinds of Back keep the search', async () => {
+  const { ada } = await searchParty({ Bo: BO, Cy: CY });
+  await search(ada, 'harbour');
+  await row(ada, 'artist', 'The Harbour Lights').click();
+  await expectHeadings(ada, [
+    'The Harbour Lights',
+    'Albums (1)',
+    'Songs (3)',
+    'Guest spots (1)',
+  ]);
+  await row(ada, 'album', 'Low Tide').click();
+  await expectHeadings(ada, ['Low Tide', 'Disc 1', 'Disc 2']);
+  await expectRows(ada, 'song', ['Café Marée', 'Breakwater', 'Anchor']);
+  await ada.getByRole('tab', { name: 'Queue' }).waitFor();
+
+  await chip(ada, 'Cy', 1).click();
+  await expectRows(ada, 'song', ['Café Marée']);
+  await ada.goBack();
+  await expectHeadings(ada, ['The Harbour Lights', 'Albums (1)', 'Songs (1)']);
+  await button(ada, 'Back').click();
+  await expectRows(ada, 'song', ['Harbour Wall', 'Café Marée']);
+  expect(await searchBox(ada).inputValue()).toBe('harbour');
+
+  await search(ada, 'gulls');
+  await sees(ada, 'No results for “gulls” in Cy’s library.');
+  await button(ada, 'Clear filter').click();
+  await expectRows(ada, 'song', ['Gulls']);
+
+  await button(ada, 'Clear search').click();
+  await button(ada, 'Search again: harbour').click();
+  expect(await searchBox(ada).inputValue()).toBe('harbour');
+
+  await search(ada, 'polka & co');
+  await button(ada, 'Try SoundCloud').click();
+  await ada.waitForURL((url) => url.searchParams.get('query') === 'polka & co');
+  expect(new URL(ada.url()).pathname).toBe('/soundcloud');
+});
+
+test('every match can be reached, with few rows drawn, and typing after a scroll starts from the top', async () => {
+  const { ada } = await searchParty({ Bo: MANY });
+  await search(ada, 'tune');
+  await button(ada, 'Show all tracks').click();
+  await sees(ada, '260 tracks for “tune”');
+  await scrollUntil(ada, row(ada, 'song', 'Tune 259'));
+  expect(await shown(ada, 'song-row').count()).toBeLessThan(50);
+
+  await button(ada, 'Back').click();
+  await ada.setViewportSize({ width: 320, height: 480 });
+  await searchBox(ada).click();
+  await scrollUntil(ada, shown(ada, 'song-row').nth(5));
+  await ada.keyboard.type(' 2');
+  await expect
+    .poll(() => topOf(shown(ada, 'song-row').first()))
+    .toBeGreaterThan(180);
+  expect(await searchBox(ada).inputValue()).toBe('tune 2');
+});
+
+test('a library is browsed A to Z, and Back finds it where it was left', async () => {
+  const { ada } = await searchParty({ Bo: [...MANY, ...BO], Cy: CY });
+  await button(ada, /Bo’s library/).click();
+  await button(ada, 'Jump to a letter').click();
+  expect(await button(ada, 'Numbers and other scripts').isDisabled()).toBe(
+    true,
+  );
+  await button(ada, 'H').click();
+  const band = row(ada, 'artist', 'The Harbour Lights');
+  await expect.poll(() => topOf(band)).toBeLessThan(260);
+  const top = await topOf(band);
+  await band.click();
+  await sees(ada, 'Guest spots (1)');
+  await ada.goBack();
+  await expect.poll(() => topOf(band)).toBe(top);
+  await button(ada, 'Your music').click();
+  await button(ada, 'Back').click();
+  await expect.poll(() => topOf(band)).toBe(top);
+  expect(await ada.getByTestId('artist-row').count()).toBeLessThan(60);
+
+  await ada.getByRole('tab', { name: 'Other' }).click();
+  await expectRows(ada, 'song', ['Voice memo']);
+  await chip(ada, 'Cy').click();
+  await ada.getByRole('tab', { name: 'Albums' }).click();
+  await expectRows(ada, 'album', ['Low Tide', 'Stone']);
+});
+
+test('libraries that arrive, change and leave update the results in place', async () => {
+  const { ada, invite } = await searchParty({ Bo: BO });
+  await search(ada, 'wall');
+  await sees(ada, 'No results for “wall” in anyone’s library.');
+  const cy = await invite('Cy', CY);
+  await expectRows(ada, 'song', ['Harbour Wall']);
+  cy.share([{ title: 'Wallflower' }, { title: 'Anchor Chain' }]);
+  await expectRows(ada, 'song', ['Wallflower']);
+
+  await chip(ada, 'Cy').click();
+  await search(ada, 'anchor');
+  await expectRows(ada, 'song', ['Anchor Chain']);
+  await cy.session.close();
+  await expectRows(ada, 'song', ['Anchor']);
+  await ada
+    .getByRole('button', { name: /^Everyone,/, pressed: true })
+    .waitFor();
+});
+
+test('the next session starts with no query, recent search or song of the last', async () => {
+  const { ada } = await searchParty({ Bo: BO });
+  await search(ada, 'harbour');
+  await row(ada, 'artist', 'The Harbour Lights').click();
+  await sees(ada, 'Guest spots (1)');
+  await leave(ada, 'End session');
+  await button(ada, 'Host').click();
+  await button(ada, 'Start').click();
+  await openTab(ada, 'Search');
+  await expectHeadings(ada, ['Libraries', 'Lucky dip']);
+  await search(ada, 'harbour');
+  await sees(ada, 'No results');
+});
