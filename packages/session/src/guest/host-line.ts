@@ -25,8 +25,6 @@ export interface HostLineEvents {
   onGiveUp(text: string): void;
 }
 
-export type HostLine = ReturnType<typeof createHostLine>;
-
 /** A guest's connection to the host, dialled again after every drop until the host is given up for lost. */
 export function createHostLine(options: GuestOptions, events: HostLineEvents) {
   const { sessionId, profile, secret, runId } = options;

@@ -19,8 +19,6 @@ export interface DeckListener {
   measured(reported: AudioPlaylistStatus, live: AudioPlaylistStatus): void;
 }
 
-export type Deck = ReturnType<typeof createDeck>;
-
 /** A position that falls further than this belongs to a song that began again. */
 const REWIND_SECONDS = 0.5;
 

@@ -24,5 +24,3 @@ export function createStallWatch(clock: Clock, uri: string) {
     },
   };
 }
-
-export type StallWatch = ReturnType<typeof createStallWatch>;
