@@ -1,5 +1,4 @@
 import type { Song } from '@group-music/search';
-import { View } from 'react-native';
 import { AddToQueueButton } from '@/components/add-to-queue-button';
 import { Artwork } from '@/components/artwork';
 import { FavouriteButton } from '@/components/favourite-button';
@@ -55,10 +54,10 @@ export function SongRow({ song, isOnAlbumPage, highlight }: Props) {
         )
       }
       actions={
-        <View className="flex-row">
+        <>
           <FavouriteButton track={track} ownerName={owners[0]?.name ?? ''} />
           <AddToQueueButton song={song} onPress={rememberQuery} />
-        </View>
+        </>
       }
     >
       <OwnerLine owners={owners} durationMs={track.durationMs} />
