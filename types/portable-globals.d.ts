@@ -2,6 +2,7 @@
 
 declare function setTimeout(task: () => void, ms: number): unknown;
 declare function clearTimeout(handle: unknown): void;
+declare function btoa(latin1: string): string;
 
 declare class TextEncoder {
   encode(text: string): Uint8Array<ArrayBuffer>;

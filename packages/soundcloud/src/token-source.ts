@@ -12,8 +12,6 @@ import { type SoundCloudKey, soundCloudKeySchema } from './key.ts';
 import { createPause } from './pause.ts';
 import type { Service } from './service.ts';
 
-declare function btoa(text: string): string;
-
 const RENEW_EARLY_MS = 60_000;
 const USUAL_LIFETIME_SECONDS = 3600;
 // SoundCloud allows an app 50 grants in 12 hours, and one key may be on several devices.

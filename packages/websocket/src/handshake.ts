@@ -2,8 +2,6 @@ import { sha1 } from '@noble/hashes/legacy.js';
 import { MAX_HANDSHAKE_BYTES } from './limits.ts';
 import { isAllowedOrigin } from './origin.ts';
 
-declare function btoa(latin1: string): string;
-
 const KEY_SUFFIX = '258EAFA5-E914-47DA-95CA-C5AB0DC85B11';
 /** CR LF CR LF. */
 const END_OF_HEADERS = 0x0d0a0d0a;

@@ -14,7 +14,7 @@ import {
 import { join, resolve } from 'node:path';
 import { attemptAsync } from '@group-music/protocol';
 
-const CHECKOUT = resolve(import.meta.dirname, '../../../..');
+export const CHECKOUT = resolve(import.meta.dirname, '../../../..');
 
 const SOURCES = [
   'pnpm-lock.yaml',
