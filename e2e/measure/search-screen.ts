@@ -102,8 +102,10 @@ if (values.profile) {
   writeFileSync(values.profile, JSON.stringify(profile));
 }
 
-async function timePress(role: 'button' | 'tab', name: RegExp) {
+async function timePress(role: 'button' | 'tab', name: RegExp, rows: string) {
   await page.getByRole(role, { name }).first().click();
+  // The page comes first with a spinner, and the time runs until its rows are there.
+  await page.locator(`[data-testid=${rows}-row]:visible`).first().waitFor();
   return `${(await timeToPaint(page)).toFixed(0)} ms`;
 }
 
@@ -113,7 +115,7 @@ Key to paint (target: p95 ${TARGET_MS} ms)
   first keys   ${summary(times.map(([first]) => first))}
   rows drawn at most ${mostRows}`);
 console.log(`Press to paint
-  everyone's artists  ${await timePress('button', /^Everyone’s music/)}
-  everyone's albums   ${await timePress('tab', /^Albums/)}
-  one guest's albums  ${await timePress('button', /^Only Guest/)}`);
+  everyone's artists  ${await timePress('button', /^Everyone’s music/, 'artist')}
+  everyone's albums   ${await timePress('tab', /^Albums/, 'album')}
+  one guest's albums  ${await timePress('button', /^Only Guest/, 'album')}`);
 await close();
