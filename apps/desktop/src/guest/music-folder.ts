@@ -1,15 +1,17 @@
 import { open, readdir, realpath, stat } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import {
+  isPrivateSound,
   type LeftOut,
   leftOut,
   type OpenFile,
   openSong,
+  readSong,
   type SongFile,
   scanSongs,
 } from '@group-music/library';
-import { attemptAsync } from '@group-music/protocol';
+import { attemptAsync, fail } from '@group-music/protocol';
 import type { SharedLibrary } from '@group-music/session';
 
 async function openFile(path: string): Promise<OpenFile> {
@@ -61,7 +63,13 @@ export async function scanMusicFolder(
   onProgress: (done: number, total: number) => void,
 ): Promise<{ library: SharedLibrary; unreadable: LeftOut[] }> {
   const { files, closedFolders } = await listFiles(root);
-  const { songs, unreadable } = await scanSongs(files, { onProgress });
+  const { songs, unreadable } = await scanSongs(files, {
+    onProgress,
+    read: async (file) =>
+      isPrivateSound(file.key.replaceAll(sep, '/'))
+        ? fail('notMusic')
+        : readSong(file),
+  });
   const byId = new Map(songs.map(({ entry, file }) => [entry.assetId, file]));
   const library: SharedLibrary = {
     entries: songs.map(({ entry }) => entry),
