@@ -4,6 +4,7 @@ import { useToasts } from '@/stores/toasts';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 import { Icon } from './icon';
 import { Text } from './text';
+import { asEnglish } from './wording';
 
 /** Toasts take room of their own under the content, so they cover no control and move no row. */
 export function Toasts() {
@@ -23,7 +24,7 @@ export function Toasts() {
             maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             className="flex-1"
           >
-            {text}
+            {asEnglish(text)}
           </Text>
         </View>
       ))}
