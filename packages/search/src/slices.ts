@@ -27,9 +27,3 @@ export async function runInSlices(
     await nextTurn;
   }
 }
-
-export function runAtOnce<T>(work: Work<T>): T {
-  let step = work.next();
-  while (!step.done) step = work.next();
-  return step.value;
-}

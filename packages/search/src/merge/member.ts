@@ -5,13 +5,20 @@ import type { Group } from '../types.ts';
 
 export const GROUPS: readonly Group[] = ['tracks', 'artists', 'albums'];
 
+/** No other row, in any library, has the same key. */
+export const ALONE = 0;
+/** Other rows have the key, or had it, and all have one slot. */
+export const SHARED = 1;
+/** The tracks with this key are several recordings. */
+export const VERSIONS = 2;
+
 /** How the rows of one shelf tie in with other libraries. */
 export interface Links {
   /** Row `r` is at the catalogue-wide address `base + r`. */
   readonly base: number;
   /** For each row, the address of the one row that stands for its song, artist or album. */
   readonly slots: Int32Array;
-  /** 1 where another row, in any library, has the same key. */
+  /** For each row, `ALONE`, `SHARED` or `VERSIONS`. */
   readonly shared: Uint8Array;
 }
 

@@ -24,6 +24,12 @@ export function toRecordings(namesakes: readonly Place[]): Place[][] {
   const recordings: Place[][] = [];
   const lengths: number[] = [];
   const nextFree = new Map<Member, number>();
+  function add(place: Place, index: number): void {
+    recordings[index] ??= [];
+    recordings[index].push(place);
+    nextFree.set(place.member, index + 1);
+  }
+
   let oldest = 0;
   for (const place of sorted) {
     const length = trackAt(place).durationMs;
@@ -31,8 +37,7 @@ export function toRecordings(namesakes: readonly Place[]): Place[][] {
     while (length - (lengths[oldest] ?? length) > SAME_LENGTH_MS) oldest++;
     const index = Math.max(oldest, nextFree.get(place.member) ?? 0);
     lengths[index] ??= length;
-    recordings[index] = [...(recordings[index] ?? []), place];
-    nextFree.set(place.member, index + 1);
+    add(place, index);
   }
 
   nextFree.clear();
@@ -42,8 +47,7 @@ export function toRecordings(namesakes: readonly Place[]): Place[][] {
     while (recordings[index]?.some(({ member }) => member === place.member)) {
       index++;
     }
-    recordings[index] = [...(recordings[index] ?? []), place];
-    nextFree.set(place.member, index + 1);
+    add(place, index);
   }
   return recordings;
 }

@@ -1,18 +1,33 @@
-import type { Shelf } from '../library/shelf.ts';
 import { HEAVY_STEPS, LIGHT_STEPS, type Work } from '../slices.ts';
 import { type Key, NO_KEY } from '../text/keys.ts';
 import type { Group } from '../types.ts';
 import {
+  ALONE,
   GROUPS,
   type Links,
   type Member,
   type Place,
   placesWithKey,
+  SHARED,
+  VERSIONS,
 } from './member.ts';
 import { toRecordings } from './recordings.ts';
 
 /** Copies of the links that will change, so that searches see none of it until `applyLinks`. */
 export type LinkChanges = Map<Links, Links>;
+
+/** What is kept of a library that has left, while others may still use its addresses as slots. */
+export type Trace = Readonly<
+  Record<Group, Links & { readonly keys: Float64Array }>
+>;
+
+export function traceOf({ links, shelves }: Member): Trace {
+  return {
+    tracks: { ...links.tracks, keys: shelves.tracks.keys },
+    artists: { ...links.artists, keys: shelves.artists.keys },
+    albums: { ...links.albums, keys: shelves.albums.keys },
+  };
+}
 
 function draftOf(changes: LinkChanges, links: Links): Links {
   let draft = changes.get(links);
@@ -26,71 +41,135 @@ function draftOf(changes: LinkChanges, links: Links): Links {
 
 /** Gives one slot to the rows of one key, or for tracks, to each recording among them. */
 function link(group: Group, places: Place[], changes: LinkChanges): void {
-  const isShared = places.length > 1;
-  for (const same of group === 'tracks' ? toRecordings(places) : [places]) {
+  const parts = group === 'tracks' ? toRecordings(places) : [places];
+  let sharing = places.length > 1 ? SHARED : ALONE;
+  if (parts.length > 1) sharing = VERSIONS;
+  for (const same of parts) {
     let slot: number | undefined;
     for (const { member, row } of same) {
       const draft = draftOf(changes, member.links[group]);
       slot ??= draft.base + row;
       draft.slots[row] = slot;
-      draft.shared[row] = isShared ? 1 : 0;
+      draft.shared[row] = sharing;
     }
   }
 }
 
-/** Marks the rows of `shelf` whose key another row has, there or on one of `shelves`. */
-function* findRepeated(shelf: Shelf, shelves: readonly Shelf[]) {
-  const lowBits = new Int32Array(shelf.keys);
-  const repeated = new Uint8Array(shelf.size);
-  for (const other of shelves) {
-    const { buckets, chains, keys } = other;
+/** Adds the keys whose links rested on a library that has left. */
+function* addLeftBehind(trace: Trace[Group], stale: Set<Key>): Work {
+  const { base, slots, shared, keys } = trace;
+  for (let row = 0; row < keys.length; row++) {
+    const isLent = shared[row] === SHARED && slots[row] === base + row;
+    if (isLent || shared[row] === VERSIONS) stale.add(keys[row] ?? NO_KEY);
+    if (row % LIGHT_STEPS === 0) yield;
+  }
+}
+
+/** Adds the keys that one library has on several tracks. */
+function* addRepeated({ shelves }: Member, stale: Set<Key>): Work {
+  const { size, chains, keys } = shelves.tracks;
+  for (let row = 0; row < size; row++) {
+    let next = chains[row] ?? 0;
+    while (next !== 0 && keys[next - 1] !== keys[row]) {
+      next = chains[next - 1] ?? 0;
+    }
+    if (next !== 0) stale.add(keys[row] ?? NO_KEY);
+    if (row % LIGHT_STEPS === 0) yield;
+  }
+}
+
+/**
+ * Gives each row of `arrived` the slot of its first namesake among `others`, so a row costs no more
+ * for having many owners. A track that may be another recording than its namesake goes to `stale`.
+ */
+function* borrowSlots(
+  group: Group,
+  arrived: Member,
+  others: readonly Member[],
+  changes: LinkChanges,
+  stale: Set<Key>,
+): Work {
+  const ownKeys = arrived.shelves[group].keys;
+  const lowBits = new Int32Array(ownKeys);
+  const own = draftOf(changes, arrived.links[group]);
+  let unmatched = own.slots.length;
+  const rows = new Int32Array(unmatched);
+  for (let row = 0; row < unmatched; row++) rows[row] = row;
+
+  for (const other of others) {
+    const { buckets, chains, keys } = other.shelves[group];
+    const theirs = draftOf(changes, other.links[group]);
     const mask = buckets.length - 1;
-    for (let from = 0; from < shelf.size; from += LIGHT_STEPS) {
-      const to = Math.min(from + LIGHT_STEPS, shelf.size);
-      for (let row = from; row < to; row++) {
+    let kept = 0;
+    for (let from = 0; from < unmatched; from += LIGHT_STEPS) {
+      const to = Math.min(from + LIGHT_STEPS, unmatched);
+      for (let i = from; i < to; i++) {
+        const row = rows[i] ?? 0;
         let next = buckets[(lowBits[row] ?? 0) & mask] ?? 0;
-        for (; next !== 0; next = chains[next - 1] ?? 0) {
-          if (keys[next - 1] !== shelf.keys[row]) continue;
-          if (other === shelf && next - 1 === row) continue;
-          repeated[row] = 1;
-          break;
+        while (next !== 0 && keys[next - 1] !== ownKeys[row]) {
+          next = chains[next - 1] ?? 0;
+        }
+        if (next === 0) {
+          rows[kept++] = row;
+        } else if (
+          group !== 'tracks' ||
+          (theirs.shared[next - 1] !== VERSIONS &&
+            other.tracks[next - 1]?.durationMs ===
+              arrived.tracks[row]?.durationMs)
+        ) {
+          own.slots[row] = theirs.slots[next - 1] ?? 0;
+          own.shared[row] = theirs.shared[next - 1] = SHARED;
+        } else {
+          stale.add(ownKeys[row] ?? NO_KEY);
         }
       }
       yield;
     }
+    unmatched = kept;
   }
-  return repeated;
 }
 
 /**
- * Works out the links among `members` once one library has left, arrived, or both. Only the keys
- * of those two are looked at.
+ * Works out the links among `members` once one of them has arrived, and frees the addresses of the
+ * libraries that are `gone`. Only the keys of those libraries are looked at.
  */
-export function* planLinks(
+export function* planArrival(
   members: readonly Member[],
-  left: Member | undefined,
-  arrived: Member | undefined,
+  arrived: Member,
+  gone: readonly Trace[],
 ): Work<LinkChanges> {
   const changes: LinkChanges = new Map();
+  const others = members.filter((member) => member !== arrived);
   for (const group of GROUPS) {
     const stale = new Set<Key>();
-    const addStale = ({ keys }: Shelf, marks: Uint8Array) => {
-      let row = marks.indexOf(1);
-      for (; row !== -1; row = marks.indexOf(1, row + 1)) {
-        stale.add(keys[row] ?? NO_KEY);
-      }
-    };
-    if (left) addStale(left.shelves[group], left.links[group].shared);
-    if (arrived) {
-      const shelf = arrived.shelves[group];
-      const shelves = members.map((member) => member.shelves[group]);
-      addStale(shelf, yield* findRepeated(shelf, shelves));
-    }
+    for (const trace of gone) yield* addLeftBehind(trace[group], stale);
+    if (group === 'tracks') yield* addRepeated(arrived, stale);
+    yield* borrowSlots(group, arrived, others, changes, stale);
     let step = 0;
     for (const key of stale) {
       if (step++ % HEAVY_STEPS === 0) yield;
       link(group, placesWithKey(members, group, key), changes);
     }
+  }
+  return changes;
+}
+
+/**
+ * Works out what cannot wait when a library leaves: a title's versions may pair up differently
+ * without it. All other rows keep their slots, though these may be its addresses.
+ */
+export function planDeparture(
+  members: readonly Member[],
+  { tracks: { shared, keys } }: Trace,
+): LinkChanges {
+  const stale = new Set<Key>();
+  let row = shared.indexOf(VERSIONS);
+  for (; row !== -1; row = shared.indexOf(VERSIONS, row + 1)) {
+    stale.add(keys[row] ?? NO_KEY);
+  }
+  const changes: LinkChanges = new Map();
+  for (const key of stale) {
+    link('tracks', placesWithKey(members, 'tracks', key), changes);
   }
   return changes;
 }

@@ -1,14 +1,24 @@
 import type { Clock, Track } from '@group-music/protocol';
 import { compareText } from '../collections.ts';
 import { buildLibrary } from '../library/library.ts';
-import { runAtOnce, runInSlices, type Work } from '../slices.ts';
+import { runInSlices, type Work } from '../slices.ts';
 import { type Member, toMember } from './member.ts';
-import { applyLinks, planLinks } from './relink.ts';
+import {
+  applyLinks,
+  planArrival,
+  planDeparture,
+  type Trace,
+  traceOf,
+} from './relink.ts';
 
 /** The libraries that are in, and the builds of those on their way. */
 export class Roster {
   /** By owner id, so that nothing depends on who came first. A new array at each change. */
   members: readonly Member[] = [];
+  /** Every slot is below this. */
+  slotCount = 0;
+  /** Those who have left since the last arrival, which frees their addresses in its own slices. */
+  private gone: readonly Trace[] = [];
   private readonly clock: Clock;
   private readonly onChange: () => void;
   /** Each owner's latest call. A build that is no longer here gives up. */
@@ -37,7 +47,9 @@ export class Roster {
     const left = this.find(ownerId);
     if (!left) return;
     this.members = this.members.filter((member) => member !== left);
-    applyLinks(runAtOnce(planLinks(this.members, left, undefined)));
+    const trace = traceOf(left);
+    this.gone = [...this.gone, trace];
+    applyLinks(planDeparture(this.members, trace));
     this.onChange();
   }
 
@@ -61,11 +73,14 @@ export class Roster {
       const after = [...others, arrived].sort((a, b) =>
         compareText(a.ownerId, b.ownerId),
       );
-      const changes = yield* planLinks(after, left, arrived);
+      const gone = left ? [...this.gone, traceOf(left)] : this.gone;
+      const changes = yield* planArrival(after, arrived, gone);
       // Someone left between two slices, so the plan may point at their rows.
       if (this.members !== before) continue;
       applyLinks(changes);
       this.members = after;
+      this.gone = [];
+      this.slotCount = Math.max(...after.map(({ end }) => end));
       this.onChange();
       return;
     }

@@ -23,7 +23,7 @@ export function createSearch(roster: Roster) {
   function match(query: Query, ownerId: string | undefined, limit: number) {
     const words = query.terms.map(({ id }) => id);
     const key = JSON.stringify([words, query.accented, ownerId, limit]);
-    const slotCount = Math.max(0, ...roster.members.map(({ end }) => end));
+    const { slotCount } = roster;
     const scope = { members: roster.within(ownerId), slotCount, limit };
     const matches =
       latest.get(key) ?? broad.get(key) ?? findMatches(scope, query);
