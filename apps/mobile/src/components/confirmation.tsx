@@ -17,7 +17,7 @@ export function Confirmation({ message, action, onConfirm, onCancel }: Props) {
         {message}
       </Text>
       <Button tone="danger" label={action} onPress={onConfirm} />
-      <Button label="Cancel" onPress={onCancel} />
+      <Button label="Never mind" onPress={onCancel} />
     </>
   );
 }

@@ -19,7 +19,9 @@ export function EmptyState({ icon, message, children }: Props) {
       <Text tone="muted" centered className="max-w-80">
         {message}
       </Text>
-      {children}
+      {children ? (
+        <View className="w-full max-w-64 gap-3">{children}</View>
+      ) : null}
     </View>
   );
 }

@@ -3,10 +3,10 @@ import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 
 // Pixel variants are for the app's own words. Songs, names and numbers take a plain face.
 const VARIANTS = {
-  display: 'font-pixel text-display',
-  title: 'font-pixel text-title',
-  heading: 'font-pixel text-heading',
-  control: 'font-pixel text-small',
+  display: 'font-pixel tracking-pixel text-display',
+  title: 'font-pixel tracking-pixel text-title',
+  heading: 'font-pixel tracking-pixel text-heading',
+  control: 'font-pixel tracking-pixel text-small',
   headline: 'text-heading font-bold',
   strong: 'text-body font-semibold',
   body: 'text-body',
@@ -44,7 +44,7 @@ export function Text({
   const alignment = centered ? 'text-center' : 'text-left';
   return (
     <NativeText
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${alignment} ${className}`}
+      className={`min-w-0 ${VARIANTS[variant]} ${TONES[tone]} ${alignment} ${className}`}
       maxFontSizeMultiplier={isLarge ? MAX_CONTROL_FONT_SCALE : undefined}
       {...props}
     />

@@ -1,5 +1,5 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { PixelifySans_500Medium } from '@expo-google-fonts/pixelify-sans/500Medium';
+import { PixelifySans_400Regular } from '@expo-google-fonts/pixelify-sans/400Regular';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
@@ -16,7 +16,7 @@ void preventAutoHideAsync();
 /** True once the first screen can be drawn. The splash stays until then. */
 export function useLaunch(): boolean {
   const [hasFonts, fontError] = useFonts({
-    [PIXEL_FONT]: PixelifySans_500Medium,
+    [PIXEL_FONT]: PixelifySans_400Regular,
     ...MaterialCommunityIcons.font,
   });
   const [hasData, setHasData] = useState(false);

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
-import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
+import { Segments } from '@/components/segments';
 import { BookmarkList } from './components/bookmark-list';
 import { FavouriteList } from './components/favourite-list';
 
-const LISTS = ['Favourites', 'Bookmarks'] as const;
+const FAVOURITES = { title: 'Favourites' };
+const BOOKMARKS = { title: 'Bookmarks' };
 
 interface Props {
-  opensOn: (typeof LISTS)[number];
+  opensOn: { title: string };
 }
 
 /** Both lists share a screen, so that one button in a session's header reaches them. */
@@ -17,38 +17,23 @@ function SavedScreen({ opensOn }: Props) {
   const [shown, setShown] = useState(opensOn);
   return (
     <Screen title="Saved" holdsList>
-      <View
-        role="tablist"
-        className="mx-4 mb-3 flex-row rounded-control border border-border bg-surface p-1"
-      >
-        {LISTS.map((name) => (
-          <Pressable
-            key={name}
-            role="tab"
-            aria-label={name}
-            aria-selected={name === shown}
-            onPress={() => setShown(name)}
-            className={`min-h-11 flex-1 items-center justify-center rounded-[8px] active:opacity-60 ${name === shown ? 'bg-accent-soft' : ''}`}
-          >
-            <Text
-              variant="control"
-              tone={name === shown ? 'accent' : 'muted'}
-              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            >
-              {name}
-            </Text>
-          </Pressable>
-        ))}
+      <View className="flex-row px-4 pb-3">
+        <Segments
+          label="Saved lists"
+          choices={[FAVOURITES, BOOKMARKS]}
+          chosen={shown}
+          onChoose={setShown}
+        />
       </View>
-      {shown === 'Favourites' ? <FavouriteList /> : <BookmarkList />}
+      {shown === FAVOURITES ? <FavouriteList /> : <BookmarkList />}
     </Screen>
   );
 }
 
 export function FavouritesRoute() {
-  return <SavedScreen opensOn="Favourites" />;
+  return <SavedScreen opensOn={FAVOURITES} />;
 }
 
 export function BookmarksRoute() {
-  return <SavedScreen opensOn="Bookmarks" />;
+  return <SavedScreen opensOn={BOOKMARKS} />;
 }

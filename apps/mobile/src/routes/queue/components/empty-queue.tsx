@@ -1,5 +1,4 @@
 import { useRouter } from 'expo-router';
-import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { useHostSession } from '@/stores/session';
@@ -13,21 +12,19 @@ export function EmptyQueue() {
       icon="playlist-plus"
       message="Queue is empty — add songs from Search or SoundCloud."
     >
-      <View className="w-full max-w-64 gap-3">
+      <Button
+        tone="primary"
+        icon="magnify"
+        label="Find songs"
+        onPress={() => router.navigate('/search')}
+      />
+      {isHost && (
         <Button
-          tone="primary"
-          icon="magnify"
-          label="Find songs"
-          onPress={() => router.navigate('/search')}
+          icon="qrcode"
+          label="Invite friends"
+          onPress={() => showSessionSheet('participants')}
         />
-        {isHost && (
-          <Button
-            icon="qrcode"
-            label="Invite friends"
-            onPress={() => showSessionSheet('participants')}
-          />
-        )}
-      </View>
+      )}
     </EmptyState>
   );
 }

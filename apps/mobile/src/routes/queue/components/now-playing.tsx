@@ -6,12 +6,11 @@ import { Icon } from '@/components/icon';
 import { SectionLabel } from '@/components/section-label';
 import { SoundCloudLink } from '@/components/soundcloud-link';
 import { Text } from '@/components/text';
+import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
 import { useSessionView } from '@/stores/session';
 import { HostControls } from './host-controls';
 import { ItemCredit } from './item-credit';
 import { SongProgress } from './song-progress';
-
-const COVER_SIZE = 104;
 
 /** Keeps its height from song to song and while idle, so the rows under it stay where they are. */
 export function NowPlaying() {
@@ -20,6 +19,7 @@ export function NowPlaying() {
   const isPaused = useSessionView((view) => view.playback.isPaused);
   const problem = useSessionView((view) => view.playback.problem);
   const isWaiting = useSessionView((view) => view.queue.length > 0);
+  const coverSize = useHasRoomForCover() ? 104 : 72;
   const playing = isPaused ? 'Paused' : 'Now playing';
   const idleHint = isWaiting
     ? 'The next song is on its way.'
@@ -30,7 +30,7 @@ export function NowPlaying() {
       <View className="flex-row items-center gap-4">
         {item ? (
           <View>
-            <Artwork song={item.track} uri={artworkUri} size={COVER_SIZE} />
+            <Artwork song={item.track} uri={artworkUri} size={coverSize} />
             {item.track.permalinkUrl ? (
               <View className="absolute right-0 bottom-0">
                 <SoundCloudLink
@@ -43,7 +43,7 @@ export function NowPlaying() {
         ) : (
           <View
             className="items-center justify-center rounded-control border border-border bg-surface"
-            style={{ width: COVER_SIZE, height: COVER_SIZE }}
+            style={{ width: coverSize, height: coverSize }}
           >
             <Icon name="speaker" color="outline" size={44} />
           </View>

@@ -27,6 +27,7 @@ export const QueueRow = memo(function QueueRow({ item, onOpen }: Props) {
   const row = (
     <Row
       title={track.title}
+      titleLines={hasRoom ? 1 : 2}
       subtitle={track.artist}
       status={isPreparing ? 'preparing' : undefined}
       leading={hasRoom && <Artwork song={track} uri={track.artworkUri} />}

@@ -5,6 +5,7 @@ import { Card } from '@/components/card';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { formatDuration } from '@/components/wording';
+import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
 import { useHostSession, useSessionView } from '@/stores/session';
 import { openSoundCloudPage } from '@/stores/soundcloud';
 import { ItemCredit } from './item-credit';
@@ -17,6 +18,7 @@ interface Props {
 /** All that a row cuts short, and the host's way to remove a song without swiping. */
 export function SongSheet({ itemId, onClose }: Props) {
   const host = useHostSession();
+  const hasRoom = useHasRoomForCover();
   const item = useSessionView((view) =>
     view.queue.find(({ id }) => id === itemId),
   );
@@ -34,7 +36,7 @@ export function SongSheet({ itemId, onClose }: Props) {
     <Sheet title="In the queue" onClose={onClose}>
       <Card>
         <View className="flex-row items-center gap-4">
-          <Artwork song={track} uri={track.artworkUri} size={80} />
+          {hasRoom && <Artwork song={track} uri={track.artworkUri} size={80} />}
           <View className="flex-1">
             <Text variant="headline">{track.title}</Text>
             <Text tone="muted">{track.artist}</Text>

@@ -5,12 +5,14 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
+import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
 import { useSessionStore } from '@/stores/session';
 import { PALETTES } from '@/theme/tokens';
 
 /** The ways in that work when a friend's Join list stays empty. */
 export function Invite() {
   const addresses = useSessionStore((state) => state.addresses);
+  const hasRoom = useHasRoomForCover();
   const [best, ...others] = addresses.map(formatAddress);
   if (!best) {
     return (
@@ -22,7 +24,9 @@ export function Invite() {
   }
 
   return (
-    <Card className="flex-row flex-wrap items-center justify-center gap-x-4">
+    <Card
+      className={hasRoom ? 'flex-row items-center gap-x-4' : 'items-center'}
+    >
       <View
         accessible
         role="img"
@@ -38,7 +42,7 @@ export function Invite() {
           backgroundColor={PALETTES.light.card}
         />
       </View>
-      <View className="min-w-44 flex-1 gap-1.5">
+      <View className={`gap-1.5 ${hasRoom ? 'flex-1' : 'w-full'}`}>
         <SectionLabel>Invite friends</SectionLabel>
         <Text variant="small" tone="muted">
           On the same Wi-Fi or hotspot, they tap Join, scan this, or type:

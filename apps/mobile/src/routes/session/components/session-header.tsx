@@ -44,6 +44,7 @@ export function SessionHeader() {
           role="heading"
           variant={isNarrow ? 'heading' : 'title'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         >
           {tab?.title ?? ' '}
         </Text>

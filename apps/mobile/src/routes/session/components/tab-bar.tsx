@@ -30,7 +30,7 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
               aria-label={tab.title}
               aria-selected={isSelected}
               onPress={() => navigateToTab(route.key)}
-              className={`min-h-13 flex-1 items-center justify-center rounded-[28px] active:opacity-60 ${isSelected ? 'bg-accent-soft' : ''}`}
+              className={`min-h-13 min-w-18 flex-auto items-center justify-center rounded-[28px] active:opacity-60 ${isSelected ? 'bg-accent-soft' : ''}`}
             >
               <Icon
                 name={tab.icon}

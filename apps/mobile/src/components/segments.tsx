@@ -1,0 +1,47 @@
+import { Pressable, View } from 'react-native';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
+import { Text } from './text';
+
+interface Props<Choice> {
+  /** Spoken only. */
+  label: string;
+  choices: readonly Choice[];
+  chosen: Choice;
+  onChoose: (choice: Choice) => void;
+}
+
+/** Switches between the lists of one screen. It fills the row that holds it. */
+export function Segments<Choice extends { readonly title: string }>({
+  label,
+  choices,
+  chosen,
+  onChoose,
+}: Props<Choice>) {
+  return (
+    <View
+      role="tablist"
+      aria-label={label}
+      className="flex-1 flex-row overflow-hidden rounded-control border border-border bg-surface"
+    >
+      {choices.map((choice) => (
+        <Pressable
+          key={choice.title}
+          role="tab"
+          aria-label={choice.title}
+          aria-selected={choice === chosen}
+          onPress={() => onChoose(choice)}
+          className={`h-11 flex-auto items-center justify-center active:opacity-60 ${choice === chosen ? 'bg-accent-soft' : ''}`}
+        >
+          <Text
+            variant="control"
+            tone={choice === chosen ? 'accent' : 'muted'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
+            {choice.title}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
