@@ -1,7 +1,7 @@
 import { itemsTable, peopleTable } from '@group-music/protocol';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { inPlayingOrder } from '../src/shared/queue-rules.ts';
+import { inPlayingOrder, withItemMoved } from '../src/shared/queue-rules.ts';
 import { createStateReader } from '../src/shared/state-reader.ts';
 
 const person = (deviceId) => ({
@@ -62,23 +62,34 @@ test('reading only what changed gives what reading afresh gives', () => {
     fc.property(fc.array(anyState, { minLength: 2 }), (states) => {
       const read = createStateReader();
       for (const state of states) {
-        expect(read(state).value.queued).toEqual(
-          createStateReader()(state).value.queued,
-        );
+        expect(read(state).value).toEqual(createStateReader()(state).value);
       }
     }),
     { seed: 1 },
   );
 });
 
-test('the playing order is a stable sort by score', () => {
+test('moving one item gives what sorting them all gives', () => {
+  const score = fc.integer({ min: -2, max: 2 });
   fc.assert(
-    fc.property(fc.array(fc.integer({ min: -6, max: 12 })), (scores) => {
-      const items = scores.map((score, index) => ({ score, index }));
-      expect(inPlayingOrder(items)).toEqual(
-        items.toSorted((a, b) => b.score - a.score),
-      );
-    }),
-    { seed: 1 },
+    fc.property(
+      fc.array(score, { minLength: 1 }),
+      fc.nat(),
+      score,
+      (scores, pick, newScore) => {
+        const before = scores.map((each, index) => ({ score: each, index }));
+        const index = pick % before.length;
+        const after = before.with(index, { score: newScore, index });
+        expect(
+          withItemMoved(
+            inPlayingOrder(before),
+            before[index],
+            after[index],
+            after,
+          ),
+        ).toEqual(inPlayingOrder(after));
+      },
+    ),
+    { seed: 1, numRuns: 500 },
   );
 });

@@ -33,6 +33,7 @@ export function joinSession(options: GuestOptions): GuestSession {
     participants: [],
     nowPlaying: null,
     queued: [],
+    queue: [],
   };
   let cover: { itemId: string; uri: string } | null = null;
 

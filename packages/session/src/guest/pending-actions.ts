@@ -77,7 +77,8 @@ export function createPendingActions(
     },
 
     /** The host's queue as it will be if it accepts everything. */
-    predict({ queued, nowPlaying }: Room): QueueItem[] {
+    predict({ queued, queue, nowPlaying }: Room): readonly QueueItem[] {
+      if (pending.length === 0) return queue;
       const items = [...queued];
       for (const action of pending) apply(items, action, nowPlaying);
       return inPlayingOrder(items);

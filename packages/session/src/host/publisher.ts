@@ -5,7 +5,6 @@ import type {
   Presence,
   Profile,
 } from '@group-music/protocol';
-import { inPlayingOrder } from '../shared/queue-rules.ts';
 import { createStateReader } from '../shared/state-reader.ts';
 import { positionAt, type ViewStore } from '../shared/view-store.ts';
 import { acknowledgedSeq } from './guest-run.ts';
@@ -93,12 +92,12 @@ export function createPublisher(options: PublisherOptions): () => void {
       throw new Error(
         `The host wrote a state that it cannot read: ${room.error}`,
       );
-    const { participants, nowPlaying, queued } = room.value;
+    const { participants, nowPlaying } = room.value;
     store.update({
       status: 'open',
       participants,
       nowPlaying,
-      queue: inPlayingOrder(queued),
+      queue: room.value.queue,
       artworkUri: cover.uri() ?? nowPlaying?.track.artworkUri ?? null,
       playback: store.playbackOf(payload),
     });

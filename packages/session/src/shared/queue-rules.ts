@@ -30,21 +30,38 @@ export function withVote<Item extends Voted>(
   return { ...item, votes, score: item.score - before + vote };
 }
 
-/**
- * Takes items in the order that they were added, and keeps that order within a score.
- * Every device does this at every vote, and sorting the few scores is four times faster than sorting the items.
- */
+/** Takes items in the order that they were added: a stable sort keeps that order within a score. */
 export function inPlayingOrder<Item extends Voted>(
   items: readonly Item[],
 ): Item[] {
-  const byScore = new Map<number, Item[]>();
-  for (const item of items) {
-    const tied = byScore.get(item.score);
-    if (tied) tied.push(item);
-    else byScore.set(item.score, [item]);
+  return [...items].sort((a, b) => b.score - a.score);
+}
+
+/**
+ * What `inPlayingOrder(items)` gives, when `item` is all that has changed since `ordered` was made.
+ * Every device does this at every vote, so it looks at a handful of items and not at all of them.
+ */
+export function withItemMoved<Item extends Voted>(
+  ordered: readonly Item[],
+  replaced: Item,
+  item: Item,
+  items: readonly Item[],
+): Item[] {
+  const moved = [...ordered];
+  moved.splice(moved.indexOf(replaced), 1);
+  const addedAt = items.indexOf(item);
+  const playsFirst = (other = item) =>
+    other.score === item.score
+      ? items.indexOf(other) < addedAt
+      : other.score > item.score;
+  let [low, high] = [0, moved.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (playsFirst(moved[middle])) low = middle + 1;
+    else high = middle;
   }
-  const groups = [...byScore].sort(([a], [b]) => b - a).map(([, tied]) => tied);
-  return ([] as Item[]).concat(...groups);
+  moved.splice(low, 0, item);
+  return moved;
 }
 
 export function isVotedOff(score: number, connectedCount: number): boolean {

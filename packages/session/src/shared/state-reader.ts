@@ -1,82 +1,33 @@
 import {
   fail,
-  type ItemRow,
   itemsTable,
-  LIMITS,
   ok,
-  type Participant,
   type Payload,
   type PersonRow,
-  peopleTable,
   type QueueItem,
   type Result,
-  SOUNDCLOUD_OWNER,
   STATE_MARKS,
-  VOTE_MARKS,
 } from '@group-music/protocol';
+import { inPlayingOrder, withItemMoved } from './queue-rules.ts';
+import {
+  type ItemFacts,
+  type People,
+  readFacts,
+  readMarks,
+  readPeople,
+} from './state-rows.ts';
 
 /** A `state` message as objects. */
-export interface Room {
-  readonly people: readonly PersonRow[];
-  readonly participants: readonly Participant[];
+export interface Room extends People {
   readonly nowPlaying: QueueItem | null;
   /** In the order that they were added. */
   readonly queued: readonly QueueItem[];
+  /** The same items, in playing order. */
+  readonly queue: readonly QueueItem[];
 }
 
-type ItemFacts = Omit<QueueItem, 'votes' | 'score' | 'state'>;
-
-const STATES = new Map<string | undefined, QueueItem['state']>([
-  [STATE_MARKS.queued, 'queued'],
-  [STATE_MARKS.preparing, 'preparing'],
-  [STATE_MARKS.playing, 'playing'],
-]);
-
-function readFacts(
-  row: ItemRow,
-  people: readonly PersonRow[],
-  startedAt: number,
-): ItemFacts | undefined {
-  const adder = people[row.addedBy];
-  const owner = row.owner === undefined ? null : people[row.owner];
-  if (!adder || owner === undefined) return undefined;
-  return {
-    id: row.id,
-    track: {
-      id: `${owner?.deviceId ?? SOUNDCLOUD_OWNER}:${row.key}`,
-      source: owner ? 'local' : 'soundcloud',
-      ownerDeviceId: owner?.deviceId ?? null,
-      title: row.title,
-      artist: row.artist,
-      album: row.album,
-      durationMs: row.durationMs,
-      artworkUri: row.artworkUri ?? null,
-      streamable: true,
-      permalinkUrl: row.permalinkUrl,
-    },
-    ownerName: owner?.name ?? null,
-    addedBy: adder.deviceId,
-    addedByName: adder.name,
-    addedAt: startedAt + row.addedAfterMs,
-  };
-}
-
-function readMarks(
-  facts: ItemFacts,
-  marks: string,
-  people: readonly PersonRow[],
-): QueueItem | undefined {
-  const state = STATES.get(marks[0]);
-  const votes = new Map<string, 1 | -1>();
-  let score = 0;
-  people.forEach(({ deviceId }, index) => {
-    const mark = marks[index + 1];
-    if (mark !== VOTE_MARKS.up && mark !== VOTE_MARKS.down) return;
-    const vote = mark === VOTE_MARKS.up ? 1 : -1;
-    votes.set(deviceId, vote);
-    score += vote;
-  });
-  return state && { ...facts, votes, score, state };
+function isWaiting(item: QueueItem | undefined): item is QueueItem {
+  return item !== undefined && item.state !== 'playing';
 }
 
 /** All else about an item is fixed when it is added. */
@@ -102,28 +53,6 @@ function isSameCast(a: readonly PersonRow[], b: readonly PersonRow[]): boolean {
   );
 }
 
-function readPeople(
-  text: string,
-): Result<Pick<Room, 'people' | 'participants'>, string> {
-  const people = peopleTable.read(text);
-  if (!people.ok) return people;
-  const participants = people.value
-    .filter(({ presence }) => presence !== 'gone')
-    .map(({ deviceId, name, presence, trackCount }) => ({
-      deviceId,
-      name,
-      sharesLibrary: trackCount !== undefined,
-      trackCount: trackCount ?? 0,
-      connected: presence === 'connected',
-    }));
-  const isSound =
-    new Set(people.value.map(({ deviceId }) => deviceId)).size ===
-      people.value.length &&
-    participants.length <= LIMITS.participants &&
-    participants.every(({ trackCount }) => trackCount <= LIMITS.libraryTracks);
-  return isSound ? ok({ people: people.value, participants }) : fail('people');
-}
-
 /** The rows, each `width` long, in which two texts of one length differ. Halving leaves the work to native comparisons. */
 function changedRows(
   a: string,
@@ -147,12 +76,13 @@ function changedRows(
  */
 export function createStateReader() {
   let last: Payload<'state'> | null = null;
-  let roster: Pick<Room, 'people' | 'participants'> = {
+  let roster: People = {
     people: [],
     participants: [],
   };
   let facts: (ItemFacts | undefined)[] = [];
   let items: QueueItem[] = [];
+  let queue: readonly QueueItem[] = [];
 
   /** Succeeds with whether the items had to be read again. */
   function readTables(state: Payload<'state'>): Result<boolean, string> {
@@ -190,9 +120,13 @@ export function createStateReader() {
       for (const item of items) earlier.set(item.id, item);
       items = [];
     }
-    for (const row of lastMarks === null
-      ? facts.keys()
-      : changedRows(lastMarks, marks, width)) {
+    const rows =
+      lastMarks === null
+        ? [...facts.keys()]
+        : changedRows(lastMarks, marks, width);
+    const [onlyRow = -1] = rows.length === 1 ? rows : [];
+    const replaced = items[onlyRow];
+    for (const row of rows) {
       const known = facts[row];
       const item =
         known &&
@@ -212,6 +146,11 @@ export function createStateReader() {
       return fail('marks');
     const [nowPlaying = null] =
       playingAt < 0 ? [] : queued.splice(playingAt / width, 1);
-    return ok({ ...roster, nowPlaying, queued });
+    const voted = items[onlyRow];
+    queue =
+      isWaiting(replaced) && isWaiting(voted)
+        ? withItemMoved(queue, replaced, voted, queued)
+        : inPlayingOrder(queued);
+    return ok({ ...roster, nowPlaying, queued, queue });
   };
 }
