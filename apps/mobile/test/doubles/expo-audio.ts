@@ -37,6 +37,8 @@ export const speaker = {
   /** A button of the lock screen or a car. A call or an unplugged cable acts as `pause`. */
   press: (button) => speaker.lockScreen?.playlist.press(button),
   reset() {
+    // An event still on its way must not reach the last test's player during the next.
+    for (const { listeners } of speaker.playlists) listeners.clear();
     for (const set of [speaker.playlists, speaker.broken, speaker.slow])
       set.clear();
     Object.assign(speaker, {
