@@ -5,7 +5,7 @@ export function uints(length: number, max: number): Uints {
   return max <= 0xffff ? new Uint16Array(length) : new Uint32Array(length);
 }
 
-export function packUints(values: readonly number[], max: number): Uints {
+export function packUints(values: ArrayLike<number>, max: number): Uints {
   const packed = uints(values.length, max);
   packed.set(values);
   return packed;

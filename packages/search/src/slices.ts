@@ -10,6 +10,17 @@ const SLICE_MS = 8;
 export const HEAVY_STEPS = 32;
 export const LIGHT_STEPS = 1024;
 
+/** Runs a light loop from 0 up to `count` a stretch at a time, so that its steps need not ask when to pause. */
+export function* inSteps(
+  count: number,
+  loop: (from: number, to: number) => void,
+): Work {
+  for (let from = 0; from < count; from += LIGHT_STEPS) {
+    loop(from, Math.min(from + LIGHT_STEPS, count));
+    yield;
+  }
+}
+
 /** Runs a job between turns of the event loop, and drops it once it is no longer wanted. */
 export async function runInSlices(
   work: Work,

@@ -2,7 +2,7 @@ import type { Track } from '@group-music/protocol';
 import { append, compareText } from '../collections.ts';
 import { HEAVY_STEPS, LIGHT_STEPS, type Work } from '../slices.ts';
 import { joinKeys, type Key, NO_KEY } from '../text/keys.ts';
-import { artistsOf, type Name, NO_NAME } from './names.ts';
+import { type Name, NO_NAME } from './names.ts';
 
 /** A track with its tags read. */
 export interface TaggedTrack {
@@ -25,7 +25,7 @@ export interface LibraryAlbum {
 }
 
 function leadOf({ artist }: TaggedTrack): Name {
-  return artistsOf(artist)[0] ?? NO_NAME;
+  return artist.parts ? (artist.parts[0] ?? NO_NAME) : artist;
 }
 
 /** Parts the tracks of one album name: by album artist, else by folder, else by lead artist. */
@@ -79,6 +79,15 @@ function folderOf({ tracks, isTagged }: LibraryAlbum): string {
   return isTagged ? '' : (tracks[0]?.track.folderKey ?? '');
 }
 
+/** What `toAlbum` makes of one track, which is the commonest album by far, without its counting. */
+function toLoneAlbum(track: TaggedTrack, tracks: TaggedTrack[]): LibraryAlbum {
+  const { album: name, albumArtist } = track;
+  const isTagged = albumArtist !== NO_NAME;
+  const credit = isTagged ? albumArtist : leadOf(track);
+  const key = joinKeys(name.key, credit.key);
+  return { key, name, credit, isTagged, tracks };
+}
+
 /** Folders of one name and credit are the discs of a set, unless they hold the same disc. */
 function joinDiscs(albums: LibraryAlbum[]): LibraryAlbum[] {
   albums.sort((a, b) => compareText(folderOf(a), folderOf(b)));
@@ -105,23 +114,24 @@ export function* groupAlbums(
   various: Name,
 ): Work<LibraryAlbum[]> {
   const byName = new Map<Key, TaggedTrack[]>();
-  for (const tagged of tracks) {
+  for (let row = 0, tagged = tracks[0]; tagged; tagged = tracks[++row]) {
     if (tagged.album.key !== NO_KEY) append(byName, tagged.album.key, tagged);
-    if (tagged.row % LIGHT_STEPS === 0) yield;
+    if (row % LIGHT_STEPS === 0) yield;
   }
   const albums: LibraryAlbum[] = [];
-  let step = 0;
-  for (const namesakes of byName.values()) {
-    const name = namesakes[0]?.album ?? NO_NAME;
+  const lists = [...byName.values()];
+  for (let i = 0, namesakes = lists[0]; namesakes; namesakes = lists[++i]) {
+    const first = namesakes[0];
+    if (!first) continue;
     if (namesakes.length === 1) {
-      albums.push(toAlbum(name, namesakes, various));
+      albums.push(toLoneAlbum(first, namesakes));
     } else {
       const parts = partition(namesakes).map((part) =>
-        toAlbum(name, part, various),
+        toAlbum(first.album, part, various),
       );
       for (const album of joinDiscs(parts)) albums.push(album);
     }
-    if (++step % HEAVY_STEPS === 0) yield;
+    if (i % HEAVY_STEPS === 0) yield;
   }
   return albums;
 }

@@ -12,9 +12,10 @@ import { cutCredit, cutTitle, isVersionNote } from '../text/tags.ts';
 import {
   AND,
   FEATURING,
+  isBare,
   nameWords,
   otherSpellings,
-  plainWords,
+  simpleWords,
   splitWords,
 } from '../text/words.ts';
 import { buildVocabulary, type Vocabulary } from './vocabulary.ts';
@@ -74,7 +75,7 @@ export class NameReader {
   private readonly wordBits = [0];
   private readonly tokens: number[] = [];
   private readonly starts = [0, 0];
-  private readonly titles = new Map([['', NO_NAME]]);
+  private readonly albums = new Map([['', NO_NAME]]);
   private readonly credits = new Map([['', NO_NAME]]);
 
   constructor() {
@@ -83,15 +84,19 @@ export class NameReader {
     for (const word of FEATURING) this.addWord(word, wordKey('feat'));
   }
 
-  /** Reads a song's title or an album's name. */
+  /** Titles seldom repeat, so looking one up would cost more than it saves. */
   title(text: string): Name {
-    let name = this.titles.get(text);
+    const pieces = cutTitle(text);
+    const note = pieces[1];
+    const key = this.write(pieces, false);
+    return this.finish(text, key, note !== undefined && isVersionNote(note));
+  }
+
+  album(text: string): Name {
+    let name = this.albums.get(text);
     if (!name) {
-      const pieces = cutTitle(text);
-      const note = pieces[1];
-      const key = this.write(pieces, false);
-      name = this.finish(text, key, note !== undefined && isVersionNote(note));
-      this.titles.set(text, name);
+      name = this.title(text);
+      this.albums.set(text, name);
     }
     return name;
   }
@@ -153,15 +158,16 @@ export class NameReader {
 
   /** Writes every spelling of a tag whose even pieces are names, and returns the key of the first. */
   private write(pieces: readonly string[], isCredit: boolean): Key {
-    const lone = plainWords(pieces[0] ?? '');
-    if (lone && pieces.length === 1)
-      return this.writeSpelling([lone], isCredit);
+    const first = (pieces[0] ?? '').toLowerCase();
+    if (pieces.length === 1 && isBare(first)) {
+      return this.writeBare(first, isCredit);
+    }
     const words: string[][] = [];
     const others: string[][] = [];
     let spellingCount = 0;
     for (let i = 0; i < pieces.length; i++) {
       const piece = pieces[i] ?? '';
-      const plain = i === 0 ? lone : plainWords(piece);
+      const plain = simpleWords(i === 0 ? first : piece.toLowerCase());
       if (plain) {
         words.push(plain);
         continue;
@@ -180,6 +186,31 @@ export class NameReader {
       });
       this.writeSpelling(respelled, isCredit);
     }
+    return key;
+  }
+
+  /** What `writeSpelling` does for most tags, without making a list of their words. */
+  private writeBare(lower: string, isCredit: boolean): Key {
+    const { tokens, wordKeys, words: numbers } = this;
+    const first = tokens.length;
+    let count = first;
+    let key = NO_KEY;
+    for (let from = 0, { length } = lower; from < length; ) {
+      const space = lower.indexOf(' ', from);
+      const to = space === -1 ? length : space;
+      if (to > from) {
+        const text = lower.slice(from, to);
+        const word = numbers.get(text) ?? this.addWord(text);
+        const opens =
+          count === first ||
+          (isCredit && count === first + 1 && lower.startsWith('the '));
+        tokens[count++] = (word << FLAG_BITS) | (opens ? OPENS : 0);
+        key = addWordKey(key, wordKeys[word] ?? NO_KEY);
+      }
+      from = to + 1;
+    }
+    if (count > first) tokens[count - 1] = (tokens[count - 1] ?? 0) | CLOSES;
+    tokens[count] = STOP;
     return key;
   }
 

@@ -1,7 +1,7 @@
 import { packUints, type Uints, uints } from '../collections.ts';
-import { LIGHT_STEPS, type Work } from '../slices.ts';
-import type { Key } from '../text/keys.ts';
+import { inSteps, type Work } from '../slices.ts';
 import { CLOSES, FLAG_BITS, type Names, OPENS, STOP } from './names.ts';
+import { countsToStarts } from './row-lists.ts';
 
 /** A posting is a row, shifted left past the number of its field and its token's flags. */
 export const POSTING_BITS = FLAG_BITS + 2;
@@ -10,9 +10,18 @@ export const POSTING_BITS = FLAG_BITS + 2;
 export interface Rows {
   /** How many names a row has: its own first, then its artist's, then its album's. */
   readonly width: number;
-  readonly names: number[];
-  readonly keys: Key[];
-  readonly standings: number[];
+  readonly names: Uint32Array;
+  readonly keys: Float64Array;
+  readonly standings: Int32Array;
+}
+
+export function emptyRows(size: number, width: number): Rows {
+  return {
+    width,
+    names: new Uint32Array(size * width),
+    keys: new Float64Array(size),
+    standings: new Int32Array(size),
+  };
 }
 
 /** Rows that can be found by word and by key. */
@@ -36,57 +45,84 @@ export function countPostings(shelf: Shelf, from: number, to: number): number {
   return (shelf.postingStarts[to] ?? 0) - (shelf.postingStarts[from] ?? 0);
 }
 
-function* hashKeys(keys: readonly Key[]) {
+function* hashKeys(keys: Float64Array) {
   const size = keys.length;
   const buckets = uints(2 ** Math.ceil(Math.log2(size + 1)), size);
   const chains = uints(size, size);
-  for (let row = size - 1; row >= 0; row--) {
-    const bucket = (keys[row] ?? 0) & (buckets.length - 1);
-    chains[row] = buckets[bucket] ?? 0;
-    buckets[bucket] = row + 1;
-    if (row % LIGHT_STEPS === 0) yield;
-  }
+  const lowBits = new Int32Array(keys);
+  const mask = buckets.length - 1;
+  yield* inSteps(size, (from, to) => {
+    // Backwards, so that each chain runs in row order.
+    for (let row = size - 1 - from; row >= size - to; row--) {
+      const bucket = (lowBits[row] ?? 0) & mask;
+      chains[row] = buckets[bucket] ?? 0;
+      buckets[bucket] = row + 1;
+    }
+  });
   return { buckets, chains };
 }
 
-/** A counting sort of every token by word: one pass sizes each word's stretch, and one fills it. */
-function* invert(rows: Rows, { vocabulary, tokens, starts }: Names) {
-  const { names, width } = rows;
-  const cursors = new Uint32Array(vocabulary.size + 1);
-  for (let cell = 0; cell < names.length; cell++) {
+function countWords(
+  { names }: Rows,
+  { tokens, starts }: Names,
+  counts: Uint32Array,
+  from: number,
+  to: number,
+): void {
+  // An interpreter reads locals faster than a module's variables.
+  const shift = FLAG_BITS;
+  for (let cell = from; cell < to; cell++) {
     const name = names[cell] ?? 0;
     const end = (starts[name + 1] ?? 0) - 1;
     for (let i = starts[name] ?? 0; i < end; i++) {
-      const word = (tokens[i] ?? 0) >> FLAG_BITS;
-      cursors[word] = (cursors[word] ?? 0) + 1;
+      const word = (tokens[i] ?? 0) >> shift;
+      counts[word] = (counts[word] ?? 0) + 1;
     }
-    if (cell % LIGHT_STEPS === 0) yield;
   }
-  cursors[STOP] = 0;
-  let total = 0;
-  for (let word = 0; word < cursors.length; word++) {
-    const count = cursors[word] ?? 0;
-    cursors[word] = total;
-    total += count;
-  }
-  const postingStarts = uints(cursors.length, total);
-  postingStarts.set(cursors);
+}
 
-  const postings = uints(total, rows.keys.length << POSTING_BITS);
-  for (let cell = 0; cell < names.length; cell++) {
-    const name = names[cell] ?? 0;
-    const place =
-      ((cell / width) << POSTING_BITS) | ((cell % width) << FLAG_BITS);
-    const end = (starts[name + 1] ?? 0) - 1;
-    for (let i = starts[name] ?? 0; i < end; i++) {
-      const token = tokens[i] ?? 0;
-      if (token === STOP) continue;
-      const at = cursors[token >> FLAG_BITS] ?? 0;
-      cursors[token >> FLAG_BITS] = at + 1;
-      postings[at] = place | (token & (OPENS | CLOSES));
+function postWords(
+  { names, width }: Rows,
+  { tokens, starts }: Names,
+  cursors: Uint32Array,
+  postings: Uints,
+  from: number,
+  to: number,
+): void {
+  const shift = FLAG_BITS;
+  const flags = OPENS | CLOSES;
+  const stop = STOP;
+  for (let row = from; row < to; row++) {
+    for (let field = 0; field < width; field++) {
+      const name = names[row * width + field] ?? 0;
+      const place = (row << POSTING_BITS) | (field << shift);
+      const end = (starts[name + 1] ?? 0) - 1;
+      for (let i = starts[name] ?? 0; i < end; i++) {
+        const token = tokens[i] ?? 0;
+        const word = token >> shift;
+        if (word === stop) continue;
+        const at = cursors[word] ?? 0;
+        cursors[word] = at + 1;
+        postings[at] = place | (token & flags);
+      }
     }
-    if (cell % LIGHT_STEPS === 0) yield;
   }
+}
+
+/** A counting sort of every token by word: one pass sizes each word's stretch, and one fills it. */
+function* invert(rows: Rows, names: Names) {
+  const size = rows.keys.length;
+  const cursors = new Uint32Array(names.vocabulary.size + 1);
+  yield* inSteps(rows.names.length, (from, to) =>
+    countWords(rows, names, cursors, from, to),
+  );
+  cursors[STOP] = 0;
+  const total = countsToStarts(cursors);
+  const postingStarts = packUints(cursors, total);
+  const postings = uints(total, size << POSTING_BITS);
+  yield* inSteps(size, (from, to) =>
+    postWords(rows, names, cursors, postings, from, to),
+  );
   return { postings, postingStarts };
 }
 
@@ -95,8 +131,8 @@ export function* buildShelf(rows: Rows, names: Names): Work<Shelf> {
     size: rows.keys.length,
     width: rows.width,
     names: packUints(rows.names, names.starts.length),
-    keys: new Float64Array(rows.keys),
-    standings: new Int32Array(rows.standings),
+    keys: rows.keys,
+    standings: rows.standings,
     ...(yield* invert(rows, names)),
     ...(yield* hashKeys(rows.keys)),
   };

@@ -1,5 +1,5 @@
 import { compareText } from '../collections.ts';
-import { listAt, type RowLists } from '../library/library.ts';
+import { listAt, type RowLists } from '../library/row-lists.ts';
 import { keyToId } from '../text/keys.ts';
 import { letterOf, sortKey } from '../text/words.ts';
 import type { Album, Artist, Song } from '../types.ts';

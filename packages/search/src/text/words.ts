@@ -42,13 +42,23 @@ const HAS_LONG_SPELLING = /[äöüøåđ]|\u0308|\u030a/i;
 export const AND = ['and', '+', 'n'];
 export const FEATURING = ['feat', 'ft', 'featuring'];
 
+/** True when lower-case text has only ASCII letters, digits and spaces, as most tags do. */
+export function isBare(lower: string): boolean {
+  return !NOT_PLAIN.test(lower);
+}
+
 /** A short cut for most tags: their words, if they are in ASCII and have no other spelling. */
 export function plainWords(text: string): string[] | undefined {
   const lower = text.toLowerCase();
-  if (!NOT_PLAIN.test(lower)) {
+  if (isBare(lower)) {
     const words = lower.split(' ');
     if (!words.includes('')) return words;
   }
+  return simpleWords(lower);
+}
+
+/** The same for lower-case text that is known not to be bare. */
+export function simpleWords(lower: string): string[] | undefined {
   if (NOT_SIMPLE.test(lower)) return undefined;
   return lower.match(ASCII_WORD) ?? undefined;
 }
@@ -109,12 +119,22 @@ export function otherSpellings(text: string, folded: string): string[] {
 /** Orders names A to Z, "The Cure" under C, with digits, symbols and other scripts after Z. */
 export function sortKey(name: string): string {
   const words = plainWords(name) ?? nameWords(symbolsAsLetters(fold(name)));
-  const key = words.join(' ').replace(/^the /, '');
-  return key >= 'a' && key < '{' ? key : `~${key}`;
+  return foldedSortKey(words.join(' '));
+}
+
+/** The same, from a name's folded words with one space between them. */
+export function foldedSortKey(words: string): string {
+  const key = words.startsWith('the ') ? words.slice(4) : words;
+  const first = key[0] ?? '';
+  return first >= 'a' && first <= 'z' ? key : `~${key}`;
+}
+
+export function letterOfSortKey(key: string): string {
+  const first = key[0] ?? '~';
+  return first === '~' ? '#' : first.toUpperCase();
 }
 
 /** The letter that a name is listed under: `A` to `Z`, or `#` for the rest. */
 export function letterOf(name: string): string {
-  const key = sortKey(name);
-  return key.startsWith('~') ? '#' : key.charAt(0).toUpperCase();
+  return letterOfSortKey(sortKey(name));
 }
