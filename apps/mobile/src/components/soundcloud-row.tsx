@@ -1,7 +1,7 @@
 import type { SoundCloudTrack } from '@group-music/protocol';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { usePreview } from '@/stores/preview';
 import { openSoundCloudPage } from '@/stores/soundcloud';
 import { Artwork } from './artwork';
@@ -19,7 +19,7 @@ interface Props {
 
 /** Credits the uploader and SoundCloud, as SoundCloud's terms ask. */
 export function SoundCloudRow({ track, actions, onPress }: Props) {
-  const hasRoom = useHasRoomForCover();
+  const hasRoom = useHasRoom();
   const previewStatus = usePreview((preview) =>
     preview?.urn === track.urn ? preview.status : undefined,
   );

@@ -6,7 +6,7 @@ import { Icon } from '@/components/icon';
 import { SectionLabel } from '@/components/section-label';
 import { SoundCloudLink } from '@/components/soundcloud-link';
 import { Text } from '@/components/text';
-import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { useSessionView } from '@/stores/session';
 import { HostControls } from './host-controls';
 import { ItemCredit } from './item-credit';
@@ -19,7 +19,7 @@ export function NowPlaying() {
   const isPaused = useSessionView((view) => view.playback.isPaused);
   const problem = useSessionView((view) => view.playback.problem);
   const isWaiting = useSessionView((view) => view.queue.length > 0);
-  const coverSize = useHasRoomForCover() ? 104 : 72;
+  const coverSize = useHasRoom() ? 104 : 72;
   const playing = isPaused ? 'Paused' : 'Now playing';
   const idleHint = isWaiting
     ? 'The next song is on its way.'

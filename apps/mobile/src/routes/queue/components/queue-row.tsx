@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Artwork } from '@/components/artwork';
 import { Row } from '@/components/row';
 import { SwipeToRemove } from '@/components/swipe-to-remove';
-import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { useHostSession, useSessionView } from '@/stores/session';
 import { ItemCredit } from './item-credit';
 import { VoteButtons } from './vote-buttons';
@@ -17,7 +17,7 @@ interface Props {
 export const QueueRow = memo(function QueueRow({ item, onOpen }: Props) {
   const { track } = item;
   const host = useHostSession();
-  const hasRoom = useHasRoomForCover();
+  const hasRoom = useHasRoom();
   // A row that left the queue keeps its place while a finger is down.
   const isGone = useSessionView(
     (view) => !view.queue.some((live) => live.track.id === track.id),

@@ -5,7 +5,7 @@ import { Card } from '@/components/card';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
 import { formatDuration } from '@/components/wording';
-import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { useHostSession, useSessionView } from '@/stores/session';
 import { openSoundCloudPage } from '@/stores/soundcloud';
 import { ItemCredit } from './item-credit';
@@ -18,7 +18,7 @@ interface Props {
 /** All that a row cuts short, and the host's way to remove a song without swiping. */
 export function SongSheet({ itemId, onClose }: Props) {
   const host = useHostSession();
-  const hasRoom = useHasRoomForCover();
+  const hasRoom = useHasRoom();
   const item = useSessionView((view) =>
     view.queue.find(({ id }) => id === itemId),
   );

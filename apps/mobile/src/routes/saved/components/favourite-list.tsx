@@ -5,7 +5,7 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
 import { inSentence } from '@/components/wording';
-import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { useCatalog } from '@/stores/catalog';
 import { type Favourite, favourites, useFavourites } from '@/stores/favourites';
 import { useSession } from '@/stores/session';
@@ -40,7 +40,7 @@ interface RowProps {
 function FavouriteRow({ favourite }: RowProps) {
   const { trackTitle: title, artist, album, durationMs } = favourite;
   const isInSession = useSession() !== null;
-  const hasRoom = useHasRoomForCover();
+  const hasRoom = useHasRoom();
   const song = useCatalog().findSong({
     title,
     artist,

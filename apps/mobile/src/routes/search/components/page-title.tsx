@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { Artwork } from '@/components/artwork';
 import { Text } from '@/components/text';
+import { useHasRoom } from '@/hooks/use-has-room';
 
 interface Props {
   kind: 'Artist' | 'Album';
@@ -10,13 +11,16 @@ interface Props {
 
 /** The name is never cut here, as it may be in a row. */
 export function PageTitle({ kind, name, details }: Props) {
+  const hasRoom = useHasRoom();
   return (
     <View className="flex-row items-center gap-4 py-3">
-      <Artwork
-        song={{ album: name, title: '' }}
-        size={88}
-        isRound={kind === 'Artist'}
-      />
+      {hasRoom && (
+        <Artwork
+          song={{ album: name, title: '' }}
+          size={88}
+          isRound={kind === 'Artist'}
+        />
+      )}
       <View className="flex-1 gap-0.5">
         <Text variant="label" tone="muted">
           {kind}

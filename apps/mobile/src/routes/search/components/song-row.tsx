@@ -4,7 +4,7 @@ import { Artwork } from '@/components/artwork';
 import { FavouriteButton } from '@/components/favourite-button';
 import { Row } from '@/components/row';
 import { Text } from '@/components/text';
-import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { usePeople } from '@/hooks/use-people';
 import { rememberQuery } from '@/stores/search';
 import { useSessionView } from '@/stores/session';
@@ -33,7 +33,7 @@ export function SongRow({ song, isOnAlbumPage, highlight }: Props) {
   const owners = song.copies.flatMap(({ ownerDeviceId }) =>
     people.filter(({ deviceId }) => deviceId === ownerDeviceId),
   );
-  const hasRoom = useHasRoomForCover();
+  const hasRoom = useHasRoom();
   const credit = dotted(track.artist, isOnAlbumPage ? '' : track.album);
 
   return (

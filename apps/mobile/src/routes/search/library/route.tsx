@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+import { Segments } from '@/components/segments';
 import { Spinner } from '@/components/spinner';
 import { useSearchScope } from '@/hooks/use-search-scope';
 import { EntryList } from '../components/entry-list';
 import { InnerPage } from '../components/inner-page';
 import { NothingHere } from '../components/nothing-here';
 import { LetterJump } from './letter-jump';
-import { ShelfSwitch } from './shelf-switch';
 import { SHELVES, type Shelf } from './shelves';
 import { useShelfEntries } from './use-shelf-entries';
 
@@ -25,7 +25,12 @@ export function LibraryRoute() {
   return (
     <InnerPage ownerId={ownerId}>
       <View className="flex-row items-center gap-2 px-4 py-1">
-        <ShelfSwitch chosen={shelf} onChoose={setShelf} />
+        <Segments
+          label="Browse by"
+          choices={SHELVES}
+          chosen={shelf}
+          onChoose={setShelf}
+        />
         <LetterJump
           entries={entries ?? []}
           onJump={(index) => setJump({ count: jump.count + 1, index })}

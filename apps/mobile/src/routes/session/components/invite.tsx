@@ -5,14 +5,14 @@ import { Banner } from '@/components/banner';
 import { Card } from '@/components/card';
 import { SectionLabel } from '@/components/section-label';
 import { Text } from '@/components/text';
-import { useHasRoomForCover } from '@/hooks/use-has-room-for-cover';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { useSessionStore } from '@/stores/session';
 import { PALETTES } from '@/theme/tokens';
 
 /** The ways in that work when a friend's Join list stays empty. */
 export function Invite() {
   const addresses = useSessionStore((state) => state.addresses);
-  const hasRoom = useHasRoomForCover();
+  const hasRoom = useHasRoom();
   const [best, ...others] = addresses.map(formatAddress);
   if (!best) {
     return (

@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Text } from '@/components/text';
 import { Toasts } from '@/components/toasts';
+import { useHasRoom } from '@/hooks/use-has-room';
 import { useIsKeyboardOpen } from '@/hooks/use-is-keyboard-open';
 import { MAX_CONTROL_FONT_SCALE } from '@/theme/tokens';
 import { TABS } from '../tabs';
@@ -10,6 +11,7 @@ import { TABS } from '../tabs';
 /** A floating pill, with the toasts above it. It gives its room to the keyboard. */
 export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
   const isKeyboardOpen = useIsKeyboardOpen();
+  const width = useHasRoom() ? 'flex-1' : 'flex-auto';
   if (isKeyboardOpen) return <Toasts />;
 
   return (
@@ -30,7 +32,7 @@ export function TabBar({ state, navigateToTab }: BottomTabBarProps) {
               aria-label={tab.title}
               aria-selected={isSelected}
               onPress={() => navigateToTab(route.key)}
-              className={`min-h-13 min-w-18 flex-auto items-center justify-center rounded-[28px] active:opacity-60 ${isSelected ? 'bg-accent-soft' : ''}`}
+              className={`min-h-13 ${width} items-center justify-center rounded-[28px] active:opacity-60 ${isSelected ? 'bg-accent-soft' : ''}`}
             >
               <Icon
                 name={tab.icon}
