@@ -1,0 +1,3 @@
+// `npm run bench:screen`: the measurements in Chromium, one after the other.
+await import('./search-screen.ts');
+await import('./song-gap.ts');
