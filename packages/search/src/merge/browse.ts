@@ -3,24 +3,25 @@ import { songKey } from '../library/library.ts';
 import { NameReader, NO_NAME } from '../library/names.ts';
 import { fold } from '../text/fold.ts';
 import { idToKey } from '../text/keys.ts';
-import type { Catalog, Group, Song, SongDescription } from '../types.ts';
+import { sortKey } from '../text/words.ts';
+import type {
+  Artist,
+  Catalog,
+  Group,
+  Song,
+  SongDescription,
+} from '../types.ts';
+import { AToZ } from './a-to-z.ts';
 import {
+  ALONE,
   type Member,
   type Place,
   placesWithKey,
-  slotAt,
   trackAt,
 } from './member.ts';
 import { SAME_LENGTH_MS } from './recordings.ts';
 import type { Roster } from './roster.ts';
-import {
-  byDiscAndTrack,
-  follow,
-  sortByName,
-  toAlbum,
-  toArtist,
-  toSongs,
-} from './views.ts';
+import { byDiscAndTrack, follow, toAlbum, toArtist, toSongs } from './views.ts';
 
 type Browsing = Omit<
   Catalog,
@@ -28,15 +29,29 @@ type Browsing = Omit<
 >;
 
 function everyRow(members: readonly Member[], group: Group): Place[] {
-  return members.flatMap((member) =>
-    Array.from(member.links[group].slots, (_, row) => ({ member, row })),
-  );
+  const places: Place[] = [];
+  for (const member of members) {
+    const { size } = member.shelves[group];
+    for (let row = 0; row < size; row++) places.push({ member, row });
+  }
+  return places;
 }
 
-function bySlot(group: Group, places: readonly Place[]): Place[][] {
-  const same = new Map<number, Place[]>();
-  for (const place of places) append(same, slotAt(group, place), place);
-  return [...same.values()];
+/** Makes one artist or album of the rows in each slot, and lists them A to Z. */
+function mergeAToZ<T extends Artist>(
+  group: Group,
+  places: readonly Place[],
+  merge: (same: readonly Place[], list: AToZ<T>) => T,
+): T[] {
+  const list = new AToZ<T>();
+  const bySlot = new Map<number, Place[]>();
+  for (let i = 0, place = places[0]; place; place = places[++i]) {
+    const { slots, shared } = place.member.links[group];
+    if (shared[place.row] === ALONE) merge([place], list);
+    else append(bySlot, slots[place.row] ?? 0, place);
+  }
+  for (const same of bySlot.values()) merge(same, list);
+  return list.list();
 }
 
 function isLoose(place: Place): boolean {
@@ -68,19 +83,22 @@ function findSong(
 export function createBrowsing(roster: Roster): Browsing {
   const placesOf = (group: Group, id: string, ownerId?: string) =>
     placesWithKey(roster.within(ownerId), group, idToKey(id));
-  const songsAToZ = (places: readonly Place[]) =>
-    sortByName(toSongs(roster.members, places), (song) => song.copies[0].title);
+  function songsAToZ(places: readonly Place[]): Song[] {
+    const list = new AToZ<Song>();
+    for (const song of toSongs(roster.members, places)) {
+      list.add(sortKey(song.copies[0].title), song);
+    }
+    return list.list();
+  }
 
   return {
     artists(ownerId) {
       const places = everyRow(roster.within(ownerId), 'artists');
-      const artists = bySlot('artists', places).map(toArtist);
-      return sortByName(artists, ({ name }) => name);
+      return mergeAToZ('artists', places, toArtist);
     },
     albums(ownerId) {
       const places = everyRow(roster.within(ownerId), 'albums');
-      const albums = bySlot('albums', places).map(toAlbum);
-      return sortByName(albums, ({ name }) => name);
+      return mergeAToZ('albums', places, toAlbum);
     },
     artist(artistId, ownerId) {
       const places = placesOf('artists', artistId, ownerId);
@@ -101,10 +119,7 @@ export function createBrowsing(roster: Roster): Browsing {
     artistAlbums(artistId, ownerId) {
       const places = placesOf('artists', artistId, ownerId);
       const rows = follow(places, (member) => member.artistAlbums);
-      return sortByName(
-        bySlot('albums', rows).map(toAlbum),
-        ({ name }) => name,
-      );
+      return mergeAToZ('albums', rows, toAlbum);
     },
     albumTracks(albumId, ownerId) {
       const places = placesOf('albums', albumId, ownerId);

@@ -1,9 +1,12 @@
+import type { Track } from '@group-music/protocol';
 import { compareText } from '../collections.ts';
 import { listAt, type RowLists } from '../library/row-lists.ts';
 import { keyToId } from '../text/keys.ts';
-import { letterOf, sortKey } from '../text/words.ts';
+import { letterOfSortKey, sortKey } from '../text/words.ts';
 import type { Album, Artist, Song } from '../types.ts';
+import { type AToZ, sortKeyAt } from './a-to-z.ts';
 import {
+  ALONE,
   keyAt,
   type Member,
   namesakesOf,
@@ -19,23 +22,33 @@ export function toSongs(
   places: readonly Place[],
 ): Song[] {
   const recordings = new Map<number, { id: string; copies: Place[] }>();
-  const songs = new Map<number, Song>();
-  for (const place of places) {
-    const slot = slotAt('tracks', place);
-    if (songs.has(slot)) continue;
+  const listed = new Set<number>();
+  const songs: Song[] = [];
+  for (let i = 0, place = places[0]; place; place = places[++i]) {
+    const { member, row } = place;
+    const { slots, shared } = member.links.tracks;
+    const slot = slots[row] ?? 0;
+    if (listed.add(slot).size === songs.length) continue;
+    const name = keyToId(keyAt('tracks', place));
+    const copies: [Track, ...Track[]] = [trackAt(place)];
+    if (shared[row] === ALONE) {
+      songs.push({ id: `${name}-0`, copies });
+      continue;
+    }
     if (!recordings.has(slot)) {
-      const id = keyToId(keyAt('tracks', place));
       const namesakes = namesakesOf(members, 'tracks', place);
-      toRecordings(namesakes).forEach((copies, index) => {
-        const recording = { id: `${id}-${index}`, copies };
-        recordings.set(slotAt('tracks', copies[0] ?? place), recording);
+      toRecordings(namesakes).forEach((same, index) => {
+        const recording = { id: `${name}-${index}`, copies: same };
+        recordings.set(slotAt('tracks', same[0] ?? place), recording);
       });
     }
-    const { id = '', copies = [] } = recordings.get(slot) ?? {};
-    const others = copies.filter(({ member }) => member !== place.member);
-    songs.set(slot, { id, copies: [trackAt(place), ...others.map(trackAt)] });
+    const recording = recordings.get(slot);
+    recording?.copies.forEach((copy) => {
+      if (copy.member !== member) copies.push(trackAt(copy));
+    });
+    songs.push({ id: recording?.id ?? name, copies });
   }
-  return [...songs.values()];
+  return songs;
 }
 
 /** The rows that these artists or albums list. */
@@ -48,59 +61,69 @@ export function follow(
   );
 }
 
-const TRACK_LISTS = { artists: 'artistTracks', albums: 'albumTracks' } as const;
-
 /** What artists and albums have in common. They are spelled as the library with most of their songs has it. */
 function summarise(group: 'artists' | 'albums', places: readonly Place[]) {
-  const songs = new Set<number | undefined>();
-  let fullest: Place | undefined;
-  let most = -1;
-  for (const place of places) {
-    const { starts, items } = place.member[TRACK_LISTS[group]];
-    const { slots } = place.member.links.tracks;
-    const from = starts[place.row] ?? 0;
-    const to = starts[place.row + 1] ?? 0;
-    for (let i = from; i < to; i++) songs.add(slots[items[i] ?? 0]);
+  // Most have one song, and a set would cost more than all the rest.
+  let firstSong: number | undefined;
+  let otherSongs: Set<number> | undefined;
+  const ownerIds = new Array<string>(places.length);
+  let fullest = places[0];
+  if (!fullest) throw new RangeError('An artist or album needs a row.');
+  let most = 0;
+  for (let n = 0, place = places[0]; place; place = places[++n]) {
+    const { member, row } = place;
+    const { starts, items } =
+      group === 'artists' ? member.artistTracks : member.albumTracks;
+    const { slots } = member.links.tracks;
+    const from = starts[row] ?? 0;
+    const to = starts[row + 1] ?? 0;
+    for (let i = from; i < to; i++) {
+      const slot = slots[items[i] ?? 0] ?? 0;
+      firstSong ??= slot;
+      if (slot === firstSong) continue;
+      otherSongs ??= new Set();
+      otherSongs.add(slot);
+    }
+    ownerIds[n] = member.ownerId;
     if (to - from > most) {
       fullest = place;
       most = to - from;
     }
   }
-  if (!fullest) throw new RangeError('An artist or album needs a row.');
-  return {
-    fullest,
-    id: keyToId(keyAt(group, fullest)),
-    songCount: songs.size,
-    ownerIds: places.map(({ member }) => member.ownerId),
-  };
+  const songCount = firstSong === undefined ? 0 : 1 + (otherSongs?.size ?? 0);
+  return { fullest, songCount, ownerIds };
 }
 
-/** `places` are the artist's rows, one in each library that has them. */
-export function toArtist(places: readonly Place[]): Artist {
-  const { fullest, id, songCount, ownerIds } = summarise('artists', places);
+/** `places` are the artist's rows, one in each library that has them. The artist joins `list`, if there is one. */
+export function toArtist(
+  places: readonly Place[],
+  list?: AToZ<Artist>,
+): Artist {
+  const { fullest, songCount, ownerIds } = summarise('artists', places);
+  const id = keyToId(keyAt('artists', fullest));
   const name = fullest.member.artistNames[fullest.row] ?? '';
-  return { id, name, letter: letterOf(name), songCount, ownerIds };
+  const key = sortKeyAt('artists', fullest, name);
+  const artist = {
+    id,
+    name,
+    letter: letterOfSortKey(key),
+    songCount,
+    ownerIds,
+  };
+  list?.add(key, artist);
+  return artist;
 }
 
-export function toAlbum(places: readonly Place[]): Album {
-  const { fullest, id, songCount, ownerIds } = summarise('albums', places);
+export function toAlbum(places: readonly Place[], list?: AToZ<Album>): Album {
+  const { fullest, songCount, ownerIds } = summarise('albums', places);
+  const id = keyToId(keyAt('albums', fullest));
   const name = fullest.member.albumNames[fullest.row] ?? '';
   const artist = fullest.member.albumCredits[fullest.row] ?? '';
-  const letter = letterOf(name);
-  return { id, name, artist, letter, songCount, ownerIds };
-}
-
-/** A to Z by name, then by id. */
-export function sortByName<T extends { readonly id: string }>(
-  items: readonly T[],
-  nameOf: (item: T) => string,
-): T[] {
-  const byKey = new Map<string, T>();
-  for (const item of items) {
-    byKey.set(`${sortKey(nameOf(item))}\0${item.id}`, item);
-  }
-  // With no comparator, the sort stays in native code.
-  return [...byKey.keys()].sort().flatMap((key) => byKey.get(key) ?? []);
+  const key = sortKeyAt('albums', fullest, name);
+  const letter = letterOfSortKey(key);
+  const album = { id, name, artist, letter, songCount, ownerIds };
+  list?.add(key, album);
+  return album;
 }
 
 export function byDiscAndTrack(a: Place, b: Place): number {

@@ -55,8 +55,8 @@ export function createSearch(roster: Roster) {
     const groups = GROUP_PRIORITY.filter((group) => totals[group] > 0);
     return {
       tracks: toSongs(roster.members, rows('tracks')),
-      artists: merged('artists').map(toArtist),
-      albums: merged('albums').map(toAlbum),
+      artists: merged('artists').map((same) => toArtist(same)),
+      albums: merged('albums').map((same) => toAlbum(same)),
       totals,
       groups: groups.sort((a, b) => topPoints(b) - topPoints(a)),
       approximate: isApproximate,
