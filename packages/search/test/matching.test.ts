@@ -123,10 +123,51 @@ describe('forgives', () => {
     ['Eagles', 'the eagles'],
     ['One Metallica', 'one by metallica'],
     ['Up To', 'upt'],
+    ['Led Zeppelin', 'led zeplin'],
+    ['Metallica', 'metalika'],
   ])('%s as "%s"', async (title, query) => {
     const { tracks, approximate } = await searchFor(title, query);
     expect(rowsOf(tracks)).toEqual([0]);
     expect(approximate).toBe(true);
+  });
+
+  test('a typo that spells another name, after that name in each group', async () => {
+    const catalog = await catalogOf([
+      { title: 'Starboy', artist: 'The Weeknd' },
+      { title: 'The Weekend', artist: 'Ada' },
+      { title: 'The Weeknd Is Over', artist: 'Bo' },
+    ]);
+    const results = catalog.search('the weekend');
+    expect(rowsOf(results.tracks)).toEqual([1, 0]);
+    expect(results).toMatchObject({
+      artists: [{ name: 'The Weeknd' }],
+      groups: ['tracks', 'artists'],
+      approximate: false,
+    });
+    expect(results.highlight('The Weeknd')).toEqual([
+      { start: 0, end: 3 },
+      { start: 4, end: 10 },
+    ]);
+  });
+
+  test('a near name only in the groups with few matches', async () => {
+    const songs = Array.from({ length: 11 }, (_, n) => ({
+      title: `Weekend ${n}`,
+    }));
+    const catalog = await catalogOf([...songs, { artist: 'The Weeknd' }]);
+    expect(catalog.search('weekend').totals).toEqual({
+      tracks: 11,
+      artists: 1,
+      albums: 0,
+    });
+  });
+
+  test('a second typo only when one is not enough', async () => {
+    const catalog = await catalogOf([
+      { title: 'Metallica' },
+      { title: 'Metalik' },
+    ]);
+    expect(rowsOf(catalog.search('metalika').tracks)).toEqual([1]);
   });
 
   test('a typo that matches another song by chance, after that song', async () => {
@@ -142,6 +183,8 @@ describe('does not match', () => {
   test.each([
     ['Stoned', 'one'],
     ['1989', '1999'],
+    ['Stones', 'stinez'],
+    ['Metallica', 'matalika'],
     ['Bohemian Rhapsody', 'bohemian zebra'],
     ['バス', 'パス'],
     ['ข้าว', 'ขาว'],
@@ -278,6 +321,7 @@ test.each([
   ['夜の電車', '電', '夜の[電]車'],
   ['바다 새', '받', '[바다] 새'],
   ['🎉 I ❤️ U', '❤', '🎉 I [❤️] U'],
+  ['Led Zeppelin', 'zeplin', 'Led [Zeppelin]'],
   ['Bohemian Rhapsody', 'rapsody', 'Bohemian [Rhapsody]'],
 ])('highlights %s for "%s"', async (title, query, expected) => {
   const marked = (await searchFor(title, query))

@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { type Catalog, createCatalog } from '../src/index.ts';
-import { isNear, matches, tier } from './reference.ts';
+import {
+  isNear,
+  isNearName,
+  isTwoTyposFrom,
+  matches,
+  tier,
+} from './reference.ts';
 import { ascending, catalogOf, librariesOf, rowsOf } from './support.ts';
 
 const RUNS = { seed: 20_270_106, numRuns: 300 };
@@ -44,6 +50,7 @@ function toRows(rows: string[][][]) {
 
 test('finds what the reference finds', async () => {
   let found = 0;
+  let followed = 0;
   const property = fc.asyncProperty(
     fieldsOfRows,
     fc.array(terms),
@@ -59,6 +66,13 @@ test('finds what the reference finds', async () => {
           expected,
         );
         if (expected.length > 10) expect(tracks).toHaveLength(expected.length);
+        else {
+          const near = rows.flatMap((fields, row) =>
+            fields.some((words) => isNearName(words, query)) ? row : [],
+          );
+          expect(rowsOf(tracks)).toEqual(expect.arrayContaining(near));
+          if (expected.length > 0) followed += near.length;
+        }
         expect(totals.tracks).toBe(tracks.length);
         found += expected.length;
       }
@@ -66,6 +80,7 @@ test('finds what the reference finds', async () => {
   );
   await fc.assert(property, RUNS);
   expect(found).toBeGreaterThan(2000);
+  expect(followed).toBeGreaterThan(10);
 });
 
 test('ranks one term as the reference does', async () => {
@@ -93,8 +108,11 @@ test('forgives the typos that the reference does', async () => {
     async (titles, term) => {
       fc.pre(!titles.some((title) => title.startsWith(term)));
       const catalog = await catalogOf(titles.map((title) => ({ title })));
+      const isMeant = titles.some((title) => isNear(title, term))
+        ? isNear
+        : isTwoTyposFrom;
       const expected = titles.flatMap((title, row) =>
-        isNear(title, term) ? row : [],
+        isMeant(title, term) ? row : [],
       );
       expect(ascending(rowsOf(catalog.search(term).tracks))).toEqual(expected);
       forgiven += expected.length;

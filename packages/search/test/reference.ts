@@ -67,3 +67,22 @@ function distance(a: string, b: string): number {
 export function isNear(word: string, term: string): boolean {
   return [...word].some((_, at) => distance(term, word.slice(0, at + 1)) <= 1);
 }
+
+/** For a term that nothing else matches: it is two typos from a long word that starts as it does. */
+export function isTwoTyposFrom(word: string, term: string): boolean {
+  const isLong = word.length >= 7 && term.length >= 6;
+  return (
+    isLong && word.startsWith(term.slice(0, 2)) && distance(term, word) <= 2
+  );
+}
+
+/** The terms are the whole name but for one typo. */
+export function isNearName(words: string[], terms: string[]): boolean {
+  if (words.length !== terms.length || terms.join('').length < 4) return false;
+  const [typo, other] = terms.flatMap((term, at) =>
+    term === words[at] ? [] : [[term, words[at]]],
+  );
+  return (
+    !!typo && !other && typo[0].length >= 2 && distance(typo[0], typo[1]) === 1
+  );
+}

@@ -22,7 +22,7 @@ export class BestHits {
   /** How many match, kept by the caller. */
   total = 0;
 
-  private readonly group: Group;
+  readonly group: Group;
   private readonly limit: number;
   private readonly hasTypedAccent: ((place: Place) => boolean) | undefined;
   private hits: Hit[] = [];

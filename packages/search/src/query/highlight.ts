@@ -58,7 +58,7 @@ function startsWord(glyphs: readonly Glyph[], at: number): boolean {
   return isUnspaced(before.spellings[0] ?? '');
 }
 
-/** Where the word at this glyph ends, if it is one typo from the term. */
+/** Where the word at this glyph ends, if the term is a typo for it. */
 function endOfTypo(glyphs: readonly Glyph[], first: number, term: Term) {
   let word = '';
   let end = first;
@@ -102,7 +102,7 @@ export function highlight(text: string, terms: readonly Term[]): TextRange[] {
         return isCut ? undefined : end;
       }, isUnspaced(word)),
     );
-    if (!isLit && term.isForgiven) {
+    if (!isLit && term.typos > 0) {
       light((at) => endOfTypo(glyphs, at, term), false);
     }
   }

@@ -99,7 +99,8 @@ function bestFirst(a: GradedRange, b: GradedRange): number {
 /** Looks up a term by itself, the weaker grades first, so that the better ones overwrite them. */
 function lookUpTerm({ names, shelves }: Library, term: Term): TermLookup {
   const { vocabulary } = names;
-  const { text, isForgiven } = term;
+  const { text } = term;
+  const isForgiven = term.typos > 0;
   const isLong = text.length >= MIN_UNFINISHED_JOIN;
   const join = findJoin(names, text, isLong || isForgiven);
   const joinNeeds = join ? needsOf(join, shelves.tracks) : [];

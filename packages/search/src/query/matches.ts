@@ -4,6 +4,7 @@ import { isAscii } from '../text/fold.ts';
 import type { Group } from '../types.ts';
 import { BestHits, type Hit } from './best-hits.ts';
 import { GRADE_MASK, lookUp } from './lookup.ts';
+import { addNearNames } from './near-names.ts';
 import { GRADE } from './points.ts';
 import { scanShelf } from './scan.ts';
 import {
@@ -13,10 +14,12 @@ import {
   type Term,
   withOptionalFillers,
 } from './terms.ts';
-import { canHaveTypo } from './typos.ts';
+import { canHaveTwoTypos, canHaveTypo } from './typos.ts';
 
 const LETTERS_PER_TYPO = 5;
 const FEW_MATCHES = 10;
+/** Any shorter name is one typo from a great many others. */
+const MIN_NEAR_NAME = 4;
 
 export interface Scope {
   readonly members: readonly Member[];
@@ -62,6 +65,10 @@ function byGroup<T>(valueFor: (group: Group) => T): Record<Group, T> {
   };
 }
 
+function countLetters(terms: readonly Term[]): number {
+  return terms.reduce((sum, { text }) => sum + text.length, 0);
+}
+
 /** One pass over the libraries. It also tells which terms no library has a word for. */
 function pass(
   { members, slotCount, limit }: Scope,
@@ -70,7 +77,7 @@ function pass(
   const found = byGroup(
     (group) => new BestHits(group, limit, accentCheck(group, accented)),
   );
-  const letters = terms.reduce((sum, { text }) => sum + text.length, 0);
+  const letters = countLetters(terms);
   const maxTypos = Math.max(1, Math.floor(letters / LETTERS_PER_TYPO));
   const counted = new Uint8Array(slotCount);
   let unknown = terms;
@@ -88,10 +95,8 @@ function pass(
       scanShelf({ member, group, lookups, maxTypos, hits, counted });
     }
   }
-  const totals = byGroup((group) => found[group].total);
-  const best = byGroup((group) => found[group].best());
-  const isEmpty = GROUPS.every((group) => totals[group] === 0);
-  return { best, totals, terms, unknown, isEmpty };
+  const isEmpty = GROUPS.every((group) => found[group].total === 0);
+  return { found, counted, terms, unknown, isEmpty };
 }
 
 type Pass = ReturnType<typeof pass>;
@@ -100,12 +105,10 @@ type Pass = ReturnType<typeof pass>;
  * A typo can match a few songs by chance, as "lad the way" finds a Lady who sings "The Way". The
  * sign is that even the best of them has no whole word for a term that the person has finished.
  */
-function isCoincidence(
-  { best, totals }: Pass,
-  terms: readonly Term[],
-): boolean {
-  const [hit] = best.tracks;
-  if (!hit || totals.tracks > FEW_MATCHES) return false;
+function isCoincidence({ found }: Pass, terms: readonly Term[]): boolean {
+  if (found.tracks.total > FEW_MATCHES) return false;
+  const [hit] = found.tracks.best();
+  if (!hit) return false;
   const { member, row } = hit;
   const { tokens, starts } = member.names;
   const { names, width } = member.shelves.tracks;
@@ -122,28 +125,76 @@ function isCoincidence(
 }
 
 /**
- * Takes the query as typed. While nothing matches, it forgives more: first fillers and a typo in
- * each term that is no word, then a typo in any term.
+ * While nothing matches, forgives more: first fillers and a typo in each term that is no word, then
+ * a typo in any term, then a second typo in a long term that is no word.
  */
-export function findMatches(scope: Scope, query: Query): Matches {
-  const strict = pass(scope, query);
-  if (!strict.isEmpty && !isCoincidence(strict, query.terms)) {
-    return { ...strict, isApproximate: false };
-  }
+function forgive(scope: Scope, query: Query, strict: Pass): Pass {
   const terms = strict.isEmpty ? withOptionalFillers(query.terms) : query.terms;
   const suspects = terms.filter(
     (term) => !term.isOptional && canHaveTypo(term),
   );
   const unknown = suspects.filter((term) => strict.unknown.includes(term));
+  const long = unknown.filter(canHaveTwoTypos);
 
-  let found = strict;
-  for (const forgive of [unknown, suspects]) {
-    if (found !== strict && !found.isEmpty) break;
-    const read = terms.map((term) =>
-      forgive.includes(term) ? forgiven(term) : term,
-    );
-    const isNew = read.some(({ id }, i) => id !== found.terms[i]?.id);
-    if (isNew) found = pass(scope, { ...query, terms: read });
+  let last = strict;
+  for (const [once, twice] of [[unknown], [suspects], [suspects, long]]) {
+    const read = terms.map((term) => {
+      if (twice?.includes(term)) return forgiven(term, 2);
+      return once?.includes(term) ? forgiven(term, 1) : term;
+    });
+    if (read.every(({ id }, i) => id === last.terms[i]?.id)) continue;
+    last = pass(scope, { ...query, terms: read });
+    if (!last.isEmpty) break;
   }
-  return { ...found, isApproximate: strict.isEmpty && !found.isEmpty };
+  return last;
+}
+
+/** The last term is a whole word somewhere, so the person may have stopped typing. */
+function looksFinished({ members }: Scope, terms: readonly Term[]): boolean {
+  const text = terms.at(-1)?.text ?? '';
+  return members.some(({ names }) => names.vocabulary.find(text) !== undefined);
+}
+
+/**
+ * A typo that spells something else would hide what was meant, so a group with few matches goes on
+ * with whole names that are one typo away. Returns the terms as they have then been read.
+ */
+function followWithNearNames(
+  scope: Scope,
+  query: Query,
+  { found, counted, terms }: Pass,
+): readonly Term[] {
+  const typed = query.terms.filter((term) => !term.isOptional);
+  const short = Object.values(found).filter(
+    ({ total }) => total <= FEW_MATCHES,
+  );
+  if (short.length === 0 || countLetters(typed) < MIN_NEAR_NAME) return terms;
+  if (!short.includes(found.tracks) && !looksFinished(scope, typed))
+    return terms;
+
+  const count = () => short.reduce((sum, { total }) => sum + total, 0);
+  const before = count();
+  for (const member of scope.members)
+    addNearNames(member, typed, short, counted);
+  if (count() === before) return terms;
+  return terms.map((term) =>
+    term.typos === 0 && canHaveTypo(term) ? forgiven(term, 1) : term,
+  );
+}
+
+export function findMatches(scope: Scope, query: Query): Matches {
+  const strict = pass(scope, query);
+  const isEnough = !strict.isEmpty && !isCoincidence(strict, query.terms);
+  const last = isEnough ? strict : forgive(scope, query, strict);
+  const isAllForgiven = last.terms.every(({ typos }) => typos > 0);
+  const terms =
+    last.isEmpty || isAllForgiven
+      ? last.terms
+      : followWithNearNames(scope, query, last);
+  return {
+    best: byGroup((group) => last.found[group].best()),
+    totals: byGroup((group) => last.found[group].total),
+    terms,
+    isApproximate: strict.isEmpty && !last.isEmpty,
+  };
 }

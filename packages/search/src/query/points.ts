@@ -4,14 +4,16 @@ import { CLOSES, OPENS } from '../library/names.ts';
 export const GRADE = {
   /** Part of a join, which its neighbours make a match or not. */
   piece: 0,
-  typoStart: 1,
+  /** Two typos in a long word. */
+  twoTypos: 1,
+  typoStart: 2,
   /** A wrong or extra letter. */
-  typo: 2,
+  typo: 3,
   /** A swapped or missing letter, which far fewer words are by chance. */
-  slip: 3,
-  inside: 4,
-  start: 5,
-  word: 6,
+  slip: 4,
+  inside: 5,
+  start: 6,
+  word: 7,
 } as const;
 
 /** More than a query of the longest length can earn, so a typo never outranks a true match. */
@@ -20,6 +22,7 @@ export const TYPO_COST = 1 << 14;
 /** What a term earns, by grade. */
 export const TERM_POINTS = [
   0,
+  16 - 2 * TYPO_COST,
   -TYPO_COST,
   16 - TYPO_COST,
   17 - TYPO_COST,
@@ -57,5 +60,10 @@ export function mostPoints(termPoints: number, termCount: number): number {
 }
 
 export function isWhole(grade: number): boolean {
-  return grade === GRADE.word || grade === GRADE.typo || grade === GRADE.slip;
+  return (
+    grade === GRADE.word ||
+    grade === GRADE.typo ||
+    grade === GRADE.slip ||
+    grade === GRADE.twoTypos
+  );
 }

@@ -38,13 +38,13 @@ export class RowScorer {
   constructor(names: Names, lookups: readonly TermLookup[]) {
     this.names = names;
     this.lookups = lookups;
-    this.isForgiving = lookups.some(({ term }) => term.isForgiven);
+    this.isForgiving = lookups.some(({ term }) => term.typos > 0);
   }
 
   /** False when the row lacks a term. A row that matches as typed is never charged a typo. */
   score(shelf: Shelf, row: number): boolean {
     if (!this.isForgiving) return this.cover(shelf, row);
-    this.leastGrade = GRADE.typoStart;
+    this.leastGrade = GRADE.twoTypos;
     if (!this.cover(shelf, row)) return false;
     if (this.typos === 0) return true;
     const { points, openings, typos } = this;

@@ -12,8 +12,8 @@ export interface Term {
   readonly isOptional: boolean;
   readonly isAlone: boolean;
   readonly isLast: boolean;
-  /** It may have a typo. */
-  readonly isForgiven: boolean;
+  /** How many typos it may have. */
+  readonly typos: 0 | 1 | 2;
   /** Equal for terms that match the same words. */
   readonly id: string;
 }
@@ -38,9 +38,9 @@ function synonymsOf(word: string): readonly string[] {
 /** Words that people add to a name: "the eagles", "one by metallica". */
 const FILLERS = ['the', 'by', ...AND, ...FEATURING];
 
-export function forgiven(term: Term): Term {
-  const id = `${term.id} forgiven ${term.isAlone} ${term.isLast}`;
-  return { ...term, isForgiven: true, id };
+export function forgiven(term: Term, typos: 1 | 2): Term {
+  const id = `${term.id} forgiven ${typos} ${term.isAlone} ${term.isLast}`;
+  return { ...term, typos, id };
 }
 
 /** The terms with their fillers made optional, unless that would leave nothing to match. */
@@ -68,7 +68,7 @@ export function parseQuery(input: string): Query {
 
   const hasLetters = words.some(({ isMark }) => !isMark);
   const hasPlus = words.some(({ text }) => text === '+');
-  const terms = words.map(({ text, isMark }, index) => {
+  const terms = words.map(({ text, isMark }, index): Term => {
     const isAlone = words.length === 1;
     const isLast = index === words.length - 1;
     const synonyms = isAlone ? [] : synonymsOf(text);
@@ -80,7 +80,7 @@ export function parseQuery(input: string): Query {
       isOptional,
       isAlone,
       isLast,
-      isForgiven: false,
+      typos: 0,
       id,
     };
   });

@@ -1,10 +1,14 @@
 import { type Vocabulary, WORD_END } from '../library/vocabulary.ts';
 import { isUnspaced } from '../text/fold.ts';
-import { GRADE } from './points.ts';
+import { GRADE, isWhole } from './points.ts';
 import type { Term } from './terms.ts';
 
 /** With fewer letters, one typo away from a word's start is a great many words. */
 const MIN_UNFINISHED = 4;
+
+/** A second typo is forgiven in a word of this length, if its first letters are right. */
+const MIN_LONG_WORD = 7;
+const RIGHT_LETTERS = 2;
 
 /** Numbers are meant as typed, and so are a few characters that are each a syllable or a word. */
 export function canHaveTypo({ text, isAlone }: Term): boolean {
@@ -13,13 +17,17 @@ export function canHaveTypo({ text, isAlone }: Term): boolean {
   return text.length >= (isAlone ? 3 : 2);
 }
 
+export function canHaveTwoTypos({ text }: Term): boolean {
+  return text.length >= MIN_LONG_WORD - 1 && !isUnspaced(text);
+}
+
 /** The words before it narrow the search, so the one being typed is forgiven a letter sooner. */
 function mayBeUnfinished({ text, isAlone, isLast }: Term): boolean {
   return text.length >= MIN_UNFINISHED - (isLast && !isAlone ? 1 : 0);
 }
 
 /** The grade with which one wrong, missing, extra or swapped letter makes the term a word, or 0. */
-export function typoGrade(term: Term, word: string): number {
+function oneTypoGrade(term: Term, word: string): number {
   const { text } = term;
   let at = 0;
   while (at < text.length && text[at] === word[at]) at++;
@@ -41,10 +49,35 @@ export function typoGrade(term: Term, word: string): number {
   return isStart && mayBeUnfinished(term) ? GRADE.typoStart : 0;
 }
 
+function isWithin(typos: number, typed: string, word: string): boolean {
+  if (typos === 0) return typed === word;
+  if (Math.abs(typed.length - word.length) > typos) return false;
+  let at = 0;
+  while (at < typed.length && typed[at] === word[at]) at++;
+  const skip = (ofTyped: number, ofWord: number) =>
+    isWithin(typos - 1, typed.slice(at + ofTyped), word.slice(at + ofWord));
+  const isSwap = typed[at] === word[at + 1] && typed[at + 1] === word[at];
+  return skip(1, 1) || skip(0, 1) || skip(1, 0) || (isSwap && skip(2, 2));
+}
+
+/** The grade with which the term is a typo for the word, or 0. */
+export function typoGrade(term: Term, word: string): number {
+  const grade = oneTypoGrade(term, word);
+  if (grade !== 0 || term.typos < 2) return grade;
+  const isNear =
+    word.length >= MIN_LONG_WORD &&
+    word.startsWith(term.text.slice(0, RIGHT_LETTERS)) &&
+    isWithin(2, term.text, word);
+  return isNear ? GRADE.twoTypos : 0;
+}
+
 /** One typo leaves one half of a term as it was meant, unless it swaps the two letters in the middle. */
-function candidates(vocabulary: Vocabulary, term: Term): Set<number> {
+function candidates(
+  vocabulary: Vocabulary,
+  term: Term,
+  isOpen: boolean,
+): Set<number> {
   const { length } = term.text;
-  const isOpen = mayBeUnfinished(term);
   const half = length >> 1;
   const head = term.text.slice(0, half);
   const tail = term.text.slice(half) + (isOpen ? '' : WORD_END);
@@ -86,15 +119,31 @@ function candidates(vocabulary: Vocabulary, term: Term): Set<number> {
   return words;
 }
 
-/** The words one typo away, each with its grade. */
+/** The words that the term may be a typo for, each with its grade. */
 export function nearWords(
   vocabulary: Vocabulary,
   term: Term,
 ): Map<number, number> {
   const near = new Map<number, number>();
-  for (const word of candidates(vocabulary, term)) {
+  const words = candidates(vocabulary, term, mayBeUnfinished(term));
+  if (term.typos === 2) {
+    const { text } = term;
+    const { from, to } = vocabulary.startingWith(text.slice(0, RIGHT_LETTERS));
+    for (let word = from; word < to; word++) {
+      if (Math.abs(vocabulary.length(word) - text.length) <= 2) words.add(word);
+    }
+  }
+  for (const word of words) {
     const grade = typoGrade(term, vocabulary.spelling(word));
     if (grade !== 0) near.set(word, grade);
   }
   return near;
+}
+
+/** The words that are one typo from the term as it stands, with nothing more to type. */
+export function nearWholeWords(vocabulary: Vocabulary, term: Term): number[] {
+  if (!canHaveTypo(term)) return [];
+  return [...candidates(vocabulary, term, false)].filter((word) =>
+    isWhole(oneTypoGrade(term, vocabulary.spelling(word))),
+  );
 }

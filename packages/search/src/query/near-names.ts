@@ -1,0 +1,96 @@
+import { CLOSES, FLAG_BITS, type Names, OPENS } from '../library/names.ts';
+import { countPostings, POSTING_BITS } from '../library/shelf.ts';
+import { OPENING } from '../library/standing.ts';
+import type { Member } from '../merge/member.ts';
+import type { BestHits } from './best-hits.ts';
+import { GRADE, isWhole, runPoints, TERM_POINTS } from './points.ts';
+import type { Term } from './terms.ts';
+import { canHaveTypo, nearWholeWords, typoGrade } from './typos.ts';
+
+/** Up to this many names are checked sooner than a vocabulary is searched for typos. */
+const FEW_POSTINGS = 40;
+const FIELD_MASK = (1 << (POSTING_BITS - FLAG_BITS)) - 1;
+
+/** A term, and the word that it spells in one library. */
+interface Spelled {
+  readonly term: Term;
+  readonly word: number | undefined;
+}
+
+/** The grade of the one typo with which the terms are a whole name from this token on, or 0. */
+function gradeFrom(names: Names, start: number, query: readonly Spelled[]) {
+  const { tokens, vocabulary } = names;
+  if (!((tokens[start] ?? 0) & OPENS)) return 0;
+  if (!((tokens[start + query.length - 1] ?? 0) & CLOSES)) return 0;
+  let grade = 0;
+  for (let i = 0, typed = query[0]; typed; typed = query[++i]) {
+    const word = (tokens[start + i] ?? 0) >> FLAG_BITS;
+    if (word === typed.word) continue;
+    if (grade !== 0 || !canHaveTypo(typed.term)) return 0;
+    grade = typoGrade(typed.term, vocabulary.spelling(word));
+    if (!isWhole(grade)) return 0;
+  }
+  return grade;
+}
+
+/** A name with one typo holds the rarest term, or else both its near word and the next rarest. */
+function anchorWords({ names, shelves }: Member, query: readonly Spelled[]) {
+  const count = ({ word }: Spelled) =>
+    word === undefined ? 0 : countPostings(shelves.tracks, word, word + 1);
+  const [rarest, next] = [...query].sort((a, b) => count(a) - count(b));
+  if (!rarest) return [];
+  const words = rarest.word === undefined ? [] : [rarest.word];
+  if (next && count(next) <= FEW_POSTINGS) {
+    return next.word === undefined ? words : [...words, next.word];
+  }
+  const near = nearWholeWords(names.vocabulary, rarest.term);
+  return next ? [...words, ...near] : near;
+}
+
+/**
+ * Adds the rows that have a whole name one typo from the query, as "the weekend" is from The Weeknd.
+ * `counted` marks the slots that have matched already.
+ */
+export function addNearNames(
+  member: Member,
+  terms: readonly Term[],
+  lists: readonly BestHits[],
+  counted: Uint8Array,
+): void {
+  const { names } = member;
+  const query = terms.map((term) => ({
+    term,
+    word: names.vocabulary.find(term.text),
+  }));
+  if (query.filter(({ word }) => word === undefined).length > 1) return;
+  const otherWords = (terms.length - 1) * (TERM_POINTS[GRADE.word] ?? 0);
+
+  function addRowsWith(word: number, hits: BestHits) {
+    const { group } = hits;
+    const shelf = member.shelves[group];
+    const end = shelf.postingStarts[word + 1] ?? 0;
+    for (let i = shelf.postingStarts[word] ?? 0; i < end; i++) {
+      const posting = shelf.postings[i] ?? 0;
+      const row = posting >> POSTING_BITS;
+      const field = (posting >> FLAG_BITS) & FIELD_MASK;
+      const name = shelf.names[row * shelf.width + field] ?? 0;
+      const last = (names.starts[name + 1] ?? 0) - 1 - query.length;
+      for (let at = names.starts[name] ?? 0; at <= last; at++) {
+        const grade = gradeFrom(names, at, query);
+        if (grade === 0) continue;
+        const points =
+          otherWords +
+          (TERM_POINTS[grade] ?? 0) +
+          runPoints(field, OPENS | CLOSES, true);
+        hits.offer(member, row, points, (shelf.standings[row] ?? 0) + OPENING);
+        const slot = member.links[group].slots[row] ?? 0;
+        if (counted[slot] === 0) hits.total++;
+        counted[slot] = 1;
+      }
+    }
+  }
+
+  for (const word of anchorWords(member, query)) {
+    for (const hits of lists) addRowsWith(word, hits);
+  }
+}
