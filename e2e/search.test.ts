@@ -11,6 +11,7 @@ import {
   sees,
   startParty,
 } from './support/party.ts';
+import { soundCloudBox } from './support/soundcloud.ts';
 
 const onAlbum = (title, discNumber, trackNumber) => ({
   title,
@@ -159,7 +160,7 @@ test('the filter holds through artist and album pages, and both kinds of Back ke
 
   await search(ada, 'polka & co');
   await button(ada, 'Try SoundCloud').click();
-  await ada.waitForURL((url) => url.searchParams.get('query') === 'polka & co');
+  await expect.poll(() => soundCloudBox(ada).inputValue()).toBe('polka & co');
   expect(new URL(ada.url()).pathname).toBe('/soundcloud');
 });
 
