@@ -199,6 +199,7 @@ test('a library is browsed A to Z, and Back finds it where it was left', async (
   await ada.goBack();
   await expect.poll(() => topOf(band)).toBe(top);
   await button(ada, 'Your music').click();
+  await sees(ada, 'Share my library');
   await button(ada, 'Back').click();
   await expect.poll(() => topOf(band)).toBe(top);
   expect(await ada.getByTestId('artist-row').count()).toBeLessThan(60);
