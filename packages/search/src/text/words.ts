@@ -54,6 +54,11 @@ export function plainWords(text: string): string[] | undefined {
     const words = lower.split(' ');
     if (!words.includes('')) return words;
   }
+  return simpleWords(lower);
+}
+
+/** The same for lower-case text that is known not to be bare. */
+export function simpleWords(lower: string): string[] | undefined {
   if (NOT_SIMPLE.test(lower)) return undefined;
   return lower.match(ASCII_WORD) ?? undefined;
 }
@@ -109,13 +114,6 @@ export function otherSpellings(text: string, folded: string): string[] {
   if (spelled !== folded) spellings.push(spelled);
   if (!isSimple && HAS_LONG_SPELLING.test(text)) spellings.push(foldLong(text));
   return spellings;
-}
-
-/** The words of lower-case text, if it is in ASCII and has no other spelling. */
-export function onlyWords(lower: string): string[] | undefined {
-  if (!isAscii(lower) || lower.includes('`')) return undefined;
-  const hasOthers = otherSpellings(lower, lower).length > 0;
-  return hasOthers ? undefined : splitWords(lower);
 }
 
 /** Orders names A to Z, "The Cure" under C, with digits, symbols and other scripts after Z. */
