@@ -14,6 +14,7 @@ interface Props {
 
 /** The drawn cover stays underneath, so a picture that is slow or broken leaves no hole. */
 export function Artwork({ song, uri, size = 48, isRound }: Props) {
+  const name = song.album || song.title;
   const corner = size > 64 ? 12 : 8;
   return (
     <View
@@ -30,7 +31,7 @@ export function Artwork({ song, uri, size = 48, isRound }: Props) {
         height={size}
         viewBox={`0 0 ${COVER_SIZE} ${COVER_SIZE}`}
       >
-        {coverArt(song.album || song.title).map(({ fill, path }, layer) => (
+        {coverArt(name).map(({ fill, path }, layer) => (
           <Path key={layer} fill={fill} d={path} />
         ))}
       </Svg>

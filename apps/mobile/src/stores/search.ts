@@ -29,6 +29,10 @@ export function setQuery(query: string): void {
   useSearch.setState(query.trim() ? { query, searched: query } : { query });
 }
 
+export function searchedQuery(): string {
+  return useSearch.getState().searched;
+}
+
 export function filterBy(ownerId: string | undefined): void {
   useSearch.setState({ ownerId, visitedId: undefined });
 }

@@ -22,23 +22,30 @@ function endVisit() {
   visitLibrary(undefined);
 }
 
-export function SearchRoute() {
+/** It follows the query by itself, as the results do, so a key redraws nothing around them. */
+function QueryField() {
   const query = useSearch((state) => state.query);
+  return (
+    <SearchField
+      label="Search everyone’s music"
+      placeholder="Song, artist or album"
+      value={query}
+      onChangeText={setQuery}
+      onSubmit={rememberQuery}
+    />
+  );
+}
+
+export function SearchRoute() {
   const ownerId = useSearch((state) => state.ownerId);
-  const searched = useSearch((state) => state.searched);
-  const isSearching = query.trim() !== '';
+  const hasSearched = useSearch((state) => state.searched !== '');
+  const isSearching = useSearch((state) => state.query.trim() !== '');
   useFocusEffect(endVisit);
 
   return (
     <View className="flex-1">
       <View className="px-4 pb-2">
-        <SearchField
-          label="Search everyone’s music"
-          placeholder="Song, artist or album"
-          value={query}
-          onChangeText={setQuery}
-          onSubmit={rememberQuery}
-        />
+        <QueryField />
       </View>
       <View className="flex-1" {...KEEPS_KEYBOARD}>
         <OwnerChips ownerId={ownerId} />
@@ -48,7 +55,7 @@ export function SearchRoute() {
             <Libraries ownerId={ownerId} />
           </Layer>
           <Layer isShown={isSearching}>
-            {searched ? <Results query={searched} ownerId={ownerId} /> : null}
+            {hasSearched && <Results ownerId={ownerId} />}
           </Layer>
         </View>
       </View>

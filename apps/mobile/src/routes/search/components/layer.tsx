@@ -12,7 +12,7 @@ export function Layer({ isShown, children }: Props) {
     <View
       aria-hidden={!isShown}
       pointerEvents={isShown ? 'auto' : 'none'}
-      className={`absolute inset-0 ${isShown ? '' : 'web:invisible opacity-0'}`}
+      className={`web:contain-strict absolute inset-0 ${isShown ? '' : 'web:invisible opacity-0'}`}
     >
       {children}
     </View>

@@ -1,6 +1,8 @@
 import type { Group } from '@group-music/search';
+import { useMemo } from 'react';
 import { useOpenPage } from '@/hooks/use-open-page';
 import { useCatalog } from '@/stores/catalog';
+import { searchedQuery, useSearch } from '@/stores/search';
 import {
   GROUP_TITLES,
   matchEntries,
@@ -19,13 +21,32 @@ const SHOWN: Readonly<Record<Group, number>> = {
   albums: 2,
 };
 
+/** They read the query when pressed, so a key does not redraw their buttons. */
+function useShowAllActions() {
+  const openPage = useOpenPage();
+  return useMemo(() => {
+    const actionOf = (group: Group) =>
+      showAll(group, () =>
+        openPage({
+          pathname: '/search/all/[group]',
+          params: { group, query: searchedQuery() },
+        }),
+      );
+    return {
+      tracks: actionOf('tracks'),
+      artists: actionOf('artists'),
+      albums: actionOf('albums'),
+    };
+  }, [openPage]);
+}
+
 interface Props {
-  query: string;
   ownerId: string | undefined;
 }
 
-export function Results({ query, ownerId }: Props) {
-  const openPage = useOpenPage();
+export function Results({ ownerId }: Props) {
+  const query = useSearch((state) => state.searched);
+  const actions = useShowAllActions();
   const results = useCatalog().search(query, { ownerId, limit: SHOWN.tracks });
   const { groups, totals } = results;
   const entries = groups.flatMap((group) =>
@@ -35,9 +56,7 @@ export function Results({ query, ownerId }: Props) {
         0,
         group === groups.at(-1) ? undefined : SHOWN[group],
       ),
-      showAll(group, () =>
-        openPage({ pathname: '/search/all/[group]', params: { group, query } }),
-      ),
+      actions[group],
     ),
   );
 

@@ -1,4 +1,6 @@
 import type { Song } from '@group-music/search';
+import { useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { AddToQueueButton } from '@/components/add-to-queue-button';
 import { Artwork } from '@/components/artwork';
 import { FavouriteButton } from '@/components/favourite-button';
@@ -26,7 +28,15 @@ interface Props {
   highlight?: Highlight;
 }
 
-export function SongRow({ song, isOnAlbumPage, highlight }: Props) {
+/** Each search makes its songs anew. Keeping the last, while it is the same, spares all of a row but its lit letters. */
+function useSameSong(song: Song): Song {
+  const { id } = song;
+  const copies = useShallow((found: Song) => found.copies)(song);
+  return useMemo(() => ({ id, copies }), [id, copies]);
+}
+
+export function SongRow({ song: found, isOnAlbumPage, highlight }: Props) {
+  const song = useSameSong(found);
   const [track] = song.copies;
   const standing = useSessionView((view) => standingOf(view, song));
   const people = usePeople();
