@@ -2,6 +2,7 @@ import {
   mkdirSync,
   readdirSync,
   readFileSync,
+  renameSync,
   utimesSync,
   writeFileSync,
 } from 'node:fs';
@@ -38,7 +39,16 @@ test.each(SOURCES)('builds again only once %s has changed', async (path) => {
   expect(await buildWhenStale(options)).not.toBe(first);
 });
 
-test('builds that run at once end with one whole build', async () => {
+test('a build that has lost its page is made again', async () => {
+  const options = setUp();
+  const build = await buildWhenStale(options);
+  renameSync(join(build, 'index.html'), join(build, 'stray'));
+  expect(readdirSync(await buildWhenStale(options))).toEqual(['index.html']);
+});
+
+test('builds that run at once end with one whole build', {
+  repeats: 50,
+}, async () => {
   const options = setUp();
   const builds = await Promise.all(
     [1, 2, 3, 4].map(() => buildWhenStale(options)),

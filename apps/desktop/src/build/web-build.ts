@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync, globSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, globSync, readFileSync, rmSync, statSync } from 'node:fs';
 import {
   mkdir,
   mkdtemp,
@@ -63,7 +63,8 @@ export async function buildWhenStale(options: BuildOptions): Promise<string> {
     const draft = await mkdtemp(`${build}-`);
     const built = await attemptAsync(async () => {
       await exportTo(draft);
-      if (!isBuilt()) await rm(build, { recursive: true, force: true });
+      // Only a damaged folder is cleared. Clearing a missing one could catch another's build as it lands.
+      if (existsSync(build) && !isBuilt()) rmSync(build, { recursive: true });
       await rename(draft, build);
     });
     await rm(draft, { recursive: true, force: true });

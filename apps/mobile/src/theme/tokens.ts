@@ -70,7 +70,6 @@ export const PERSON_COLORS = [
 export const PIXEL_FONT = 'PixelifySans';
 export const RADIUS = { card: 16, control: 12 } as const;
 export const CONTROL_HEIGHT = 52;
-export const TOUCH_TARGET = 44;
 /** Large text stops growing here in controls and headers, which cannot wrap. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;
 export const GRID_SIZE = 64;

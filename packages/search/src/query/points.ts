@@ -17,7 +17,7 @@ export const GRADE = {
 } as const;
 
 /** More than a query of the longest length can earn, so a typo never outranks a true match. */
-export const TYPO_COST = 1 << 14;
+const TYPO_COST = 1 << 14;
 
 /** What a term earns, by grade. */
 export const TERM_POINTS = [

@@ -48,7 +48,7 @@ export function isBare(lower: string): boolean {
 }
 
 /** A short cut for most tags: their words, if they are in ASCII and have no other spelling. */
-export function plainWords(text: string): string[] | undefined {
+function plainWords(text: string): string[] | undefined {
   const lower = text.toLowerCase();
   if (isBare(lower)) {
     const words = lower.split(' ');
