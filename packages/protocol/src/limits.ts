@@ -31,6 +31,9 @@ export const LIMITS = {
   actionBurst: 100,
 } as const;
 
+/** How far past the last acknowledgement an owner may send. The host refuses more. */
+export const WINDOW_BYTES = LIMITS.chunkWindow * LIMITS.chunkBytes;
+
 export const TIMING = {
   /** Each side says something at least this often. */
   heartbeatMs: 4_000,

@@ -4,10 +4,9 @@ import {
   type Body,
   LIMITS,
   type Payload,
+  WINDOW_BYTES,
 } from '@group-music/protocol';
 import type { OwnLibrary } from '../shared/own-library.ts';
-
-const WINDOW_BYTES = LIMITS.chunkWindow * LIMITS.chunkBytes;
 
 interface Upload {
   readonly transferId: number;

@@ -5,6 +5,7 @@ import {
   ok,
   type Payload,
   type Result,
+  WINDOW_BYTES,
 } from '@group-music/protocol';
 import type { Link } from '../shared/link.ts';
 import { SAY, WHY } from '../shared/words.ts';
@@ -13,8 +14,6 @@ import type { Guest, Roster } from './roster.ts';
 import type { Shelf } from './shelf.ts';
 import type { SongFiles } from './song-files.ts';
 import { STALL_MS } from './source.ts';
-
-const WINDOW_BYTES = LIMITS.chunkWindow * LIMITS.chunkBytes;
 
 interface Transfer {
   readonly id: number;
